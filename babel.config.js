@@ -1,0 +1,27 @@
+const path = require('node:path');
+const {paths} = require('./tsconfig.json').compilerOptions;
+
+const alias = Object.fromEntries(
+  Object.entries(paths).map(([pattern, [target]]) => [
+    path.dirname(pattern),
+    path.resolve(__dirname, path.dirname(target)),
+  ]),
+);
+
+module.exports = api => ({
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // The preview leaves imports to Metro, which makes them lazy.
+      api.caller(caller => caller?.platform === 'web')
+        ? {disableImportExportTransform: true}
+        : {},
+    ],
+  ],
+  plugins: [
+    ['module-resolver', {alias}],
+    // zod uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+});
