@@ -4,7 +4,7 @@ const {paths} = require('./tsconfig.json').compilerOptions;
 const alias = Object.fromEntries(
   Object.entries(paths).map(([pattern, [target]]) => [
     path.dirname(pattern),
-    path.resolve(__dirname, path.dirname(target)),
+    path.dirname(target),
   ]),
 );
 
@@ -19,7 +19,7 @@ module.exports = api => ({
     ],
   ],
   plugins: [
-    ['module-resolver', {alias}],
+    ['module-resolver', {alias, cwd: __dirname}],
     // zod uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',

@@ -57,6 +57,7 @@ module.exports = defineConfig(
   ]),
   js.configs.recommended,
   {files: ['**/*.js'], languageOptions: {globals: globals.node}},
+  {files: ['dev/testing/*.js'], languageOptions: {globals: globals.jest}},
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.strict],

@@ -12,6 +12,9 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.js'],
+  testTimeout: 60_000,
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,

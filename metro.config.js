@@ -1,3 +1,22 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+/** Directories that no bundle imports from, so Metro need not crawl or watch them. */
+const UNWATCHED_DIRECTORIES = [
+  'android',
+  'dist',
+  'ios',
+  'playwright-report',
+  'screenshots',
+  'server',
+  'test-results',
+];
+
+function matchDirectory(name) {
+  const directory = path.join(__dirname, name);
+  return new RegExp(`^${directory.replace(/\W/g, '\\$&')}($|[/\\\\])`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {blockList: UNWATCHED_DIRECTORIES.map(matchDirectory)},
+});

@@ -1,0 +1,13 @@
+import {AppRegistry} from 'react-native';
+import {name as appName} from '../../app.json';
+import {App} from '../../src/App';
+import {createPreviewServices} from './createPreviewServices';
+
+const services = createPreviewServices();
+window.previewServices = services;
+
+AppRegistry.registerComponent(appName, () => App);
+AppRegistry.runApplication(appName, {
+  initialProps: {services},
+  rootTag: document.getElementById('root'),
+});

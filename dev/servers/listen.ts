@@ -1,0 +1,28 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import type {RequestListener} from 'node:http';
+import type {AddressInfo} from 'node:net';
+
+export const LOOPBACK_HOST = '127.0.0.1';
+
+export interface RunningServer {
+  url: string;
+  stop(): Promise<void>;
+}
+
+/** Serves HTTP on the loopback interface. Port 0 selects a free port. */
+export async function startHttpServer(
+  listener: RequestListener,
+  port: number,
+): Promise<RunningServer> {
+  const server = createServer(listener).listen(port, LOOPBACK_HOST);
+  await once(server, 'listening');
+  return {
+    url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
+    async stop() {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
