@@ -1,0 +1,21 @@
+import type {BagType, CatalogItem, Purchase} from './records';
+
+export function filterActive<Item extends CatalogItem>(
+  items: readonly Item[],
+): Item[] {
+  return items.filter(item => !item.archived);
+}
+
+/** Returns the bag type of the latest purchase unless it is archived, else the first active one. */
+export function getDefaultBagType(
+  bagTypes: readonly BagType[],
+  purchases: readonly Purchase[],
+): BagType | null {
+  const activeBagTypes = filterActive(bagTypes);
+  const latestBagTypeId = purchases.at(-1)?.bagTypeId;
+  return (
+    activeBagTypes.find(bagType => bagType.id === latestBagTypeId) ??
+    activeBagTypes[0] ??
+    null
+  );
+}

@@ -1,0 +1,12 @@
+/** What the phone keeps for one user beside the records. It is never synced. */
+export interface LocalSettings {
+  /** Where the next pull resumes. Null pulls everything. */
+  syncPosition: {cursor: string; epoch: string} | null;
+  /** Set when a stored value could not be read, until the user dismisses the notice. */
+  hasUnreadableData: boolean;
+}
+
+export const DEFAULT_LOCAL_SETTINGS: LocalSettings = {
+  syncPosition: null,
+  hasUnreadableData: false,
+};

@@ -1,0 +1,44 @@
+import {calculateDailyRate} from '@domain/dailyRate';
+import {suggestRestock} from '@domain/restock';
+import {estimateRunOut, type Pace} from '@domain/runOut';
+import {calculateStock} from '@domain/stock';
+import {createSelector} from '@reduxjs/toolkit';
+import {
+  selectConsumptions,
+  selectCurrentPeriod,
+  selectDefaultBagType,
+  selectEntries,
+  selectLatestPricedPurchase,
+  selectToday,
+} from './householdSelectors';
+
+export const selectStock = createSelector([selectEntries], calculateStock);
+
+export const selectDailyRate = createSelector(
+  [selectConsumptions, selectToday],
+  calculateDailyRate,
+);
+
+export const selectPace = createSelector(
+  [selectToday, selectCurrentPeriod, selectStock, selectDailyRate],
+  (today, period, stock, dailyRate): Pace => ({
+    today,
+    period,
+    stockGrams: stock.grams,
+    dailyRate,
+  }),
+);
+
+export const selectRunOut = createSelector(
+  [selectPace, selectEntries, selectConsumptions],
+  (pace, entries, consumptions) =>
+    estimateRunOut(pace, {
+      entryCount: entries.length,
+      consumptionCount: consumptions.length,
+    }),
+);
+
+export const selectRestock = createSelector(
+  [selectPace, selectDefaultBagType, selectLatestPricedPurchase],
+  suggestRestock,
+);
