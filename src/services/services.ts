@@ -79,7 +79,7 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   /** Missing keys map to null. */
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Writes all values or none. */
+  /** Writes all values or none. Before Android 12, more than 999 keys reject. */
   setMany(valuesByKey: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }
@@ -111,6 +111,10 @@ export interface SharedFile {
 }
 
 export interface ShareSheet {
+  /**
+   * Android reports most completed shares as 'cancelled', and the receiving app
+   * may read the file after this resolves.
+   */
   shareFile(file: SharedFile): Promise<'shared' | 'cancelled'>;
 }
 
