@@ -24,4 +24,10 @@ module.exports = api => ({
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  overrides: [
+    {
+      test: path.join(__dirname, 'index.js'),
+      plugins: [path.join(__dirname, 'scripts/inlineApiUrl.js')],
+    },
+  ],
 });

@@ -18,5 +18,7 @@ function matchDirectory(name) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines this variable, so each value needs its own transform cache.
+  cacheVersion: `api-url:${process.env.PELLETRY_API_URL ?? ''}`,
   resolver: {blockList: UNWATCHED_DIRECTORIES.map(matchDirectory)},
 });
