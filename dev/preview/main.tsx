@@ -1,13 +1,16 @@
 import {AppRegistry} from 'react-native';
 import {name as appName} from '../../app.json';
 import {App} from '../../src/App';
+import {applySeed} from './applySeed';
 import {createPreviewServices} from './createPreviewServices';
 
 const services = createPreviewServices();
 window.previewServices = services;
 
 AppRegistry.registerComponent(appName, () => App);
-AppRegistry.runApplication(appName, {
-  initialProps: {services},
-  rootTag: document.getElementById('root'),
-});
+void applySeed(services).then(() =>
+  AppRegistry.runApplication(appName, {
+    initialProps: {services},
+    rootTag: document.getElementById('root'),
+  }),
+);

@@ -22,7 +22,12 @@ export interface NodeProcess {
 }
 
 /** Starts a Node.js child process that ends with this one. */
-export function startNodeProcess({name, args, cwd, env}: NodeProcessOptions): NodeProcess {
+export function startNodeProcess({
+  name,
+  args,
+  cwd,
+  env,
+}: NodeProcessOptions): NodeProcess {
   const child = spawn(process.execPath, args, {
     cwd,
     env: {...process.env, ...env},
@@ -30,12 +35,16 @@ export function startNodeProcess({name, args, cwd, env}: NodeProcessOptions): No
   });
   const killChild = (): boolean => child.kill();
   process.once('exit', killChild);
-  const exit = once(child, 'exit').finally(() => process.off('exit', killChild));
+  const exit = once(child, 'exit').finally(() =>
+    process.off('exit', killChild),
+  );
 
   async function waitForSuccess(): Promise<void> {
     const [status, signal] = await exit;
     if (status !== 0) {
-      throw new SetupError(`${name} exited with ${signal ?? `status ${status}`}.`);
+      throw new SetupError(
+        `${name} exited with ${signal ?? `status ${status}`}.`,
+      );
     }
   }
 

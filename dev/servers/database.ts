@@ -67,7 +67,10 @@ async function hasDatabase(url: string): Promise<boolean> {
     await runStatement(url, 'SELECT 1');
     return true;
   } catch (error) {
-    if (error instanceof DatabaseError && error.code === UNKNOWN_DATABASE_CODE) {
+    if (
+      error instanceof DatabaseError &&
+      error.code === UNKNOWN_DATABASE_CODE
+    ) {
       return false;
     }
     throw error;

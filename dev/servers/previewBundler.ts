@@ -5,11 +5,6 @@ import {PROJECT_DIRECTORY} from '../paths';
 
 const ENTRY_FILE = 'dev/preview/main.tsx';
 
-export interface PreviewBundler {
-  serveBundle: RequestListener;
-  stop(): Promise<void>;
-}
-
 function loadConfig(): ReturnType<typeof Metro.loadConfig> {
   return Metro.loadConfig({
     config: path.join(PROJECT_DIRECTORY, 'dev/preview/metro.config.js'),
@@ -17,11 +12,9 @@ function loadConfig(): ReturnType<typeof Metro.loadConfig> {
 }
 
 /** Watches the source and serves a development bundle, so a page reload shows each edit. */
-export async function startPreviewBundler(): Promise<PreviewBundler> {
-  const {middleware, end} = await Metro.createConnectMiddleware(
-    await loadConfig(),
-  );
-  return {serveBundle: middleware as RequestListener, stop: end};
+export async function startPreviewBundler(): Promise<RequestListener> {
+  const {middleware} = await Metro.createConnectMiddleware(await loadConfig());
+  return middleware as RequestListener;
 }
 
 /** Builds the bundle once, with React in production mode. */

@@ -23,7 +23,9 @@ export async function startSmtpSink(
     onData(stream, {envelope}, finish) {
       simpleParser(stream).then(({subject = '', text = ''}) => {
         const code = /\b\d{6}\b/.exec(text)?.[0];
-        envelope.rcptTo.forEach(to => onMail({email: to.address, subject, code}));
+        envelope.rcptTo.forEach(to =>
+          onMail({email: to.address, subject, code}),
+        );
         finish();
       }, finish);
     },

@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {StatusBar} from 'react-native';
+import {useTheme} from '@theme/useTheme';
+import {ErrorBoundary} from './ErrorBoundary';
+import {RootNavigator} from './RootNavigator';
+import {useLaunch} from './useLaunch';
+import {useTodayRefresh} from './useTodayRefresh';
+
+export function AppShell(): ReactElement {
+  const {isDark} = useTheme();
+  const {hasLaunched, retryLaunch} = useLaunch();
+  useTodayRefresh();
+  return (
+    <>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <ErrorBoundary>
+        {hasLaunched && <RootNavigator onRetryLaunch={retryLaunch} />}
+      </ErrorBoundary>
+    </>
+  );
+}

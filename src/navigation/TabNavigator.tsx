@@ -1,0 +1,17 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {TabParamList} from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Stock" component={View} />
+      <Tab.Screen name="Statistics" component={View} />
+      <Tab.Screen name="History" component={View} />
+      <Tab.Screen name="Settings" component={View} />
+    </Tab.Navigator>
+  );
+}

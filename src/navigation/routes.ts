@@ -1,0 +1,31 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+
+export type TabParamList = {
+  Stock: undefined;
+  Statistics: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+/** The screens of a signed-in user, with their parameters. */
+export type HouseholdParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  // Stock and entries
+
+  // Statistics
+
+  // Settings
+
+  // Export and import
+
+  // Account
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's documented way to type useNavigation.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- As above.
+    interface RootParamList extends HouseholdParamList {}
+  }
+}
