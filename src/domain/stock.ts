@@ -6,11 +6,13 @@ export interface Quantity {
   grams: number;
 }
 
-/** The stock of one bag type at one location. */
-export interface Holding extends Quantity {
+export interface HoldingKey {
   locationId: string;
   bagTypeId: string;
 }
+
+/** The stock of one bag type at one location. */
+export type Holding = HoldingKey & Quantity;
 
 export interface Stock extends Quantity {
   /** One for each pair of location and bag type that has entries, including empty ones. */
@@ -70,7 +72,7 @@ export function calculateStock(entries: readonly EntryFields[]): Stock {
 /** Sums the holdings that match `filter`. An omitted id matches all. */
 export function getStockQuantity(
   stock: Stock,
-  filter: {locationId?: string; bagTypeId?: string},
+  filter: Partial<HoldingKey>,
 ): Quantity {
   return sumQuantities(
     stock.holdings.filter(

@@ -12,6 +12,12 @@ export type HouseholdParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   // Stock and entries
+  PurchaseForm:
+    {entryId?: string; bags?: number; locationId?: string} | undefined;
+  ConsumptionForm: {entryId?: string; locationId?: string} | undefined;
+  TransferForm: {entryId?: string; locationId?: string} | undefined;
+  AdjustmentForm: {entryId: string};
+  CountStock: {locationId?: string; isOpeningStock?: boolean} | undefined;
 
   // Statistics
 

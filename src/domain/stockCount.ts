@@ -1,0 +1,100 @@
+import {getLocalDate, getLocalDay, type Day} from './calendar';
+import {listLocationIds} from './entries';
+import {NUMBER_LIMITS} from './limits';
+import type {AdjustmentFields, ConsumptionFields, Entry} from './records';
+import {getGapBefore, getPeriod, type SeasonMonths} from './season';
+
+const HALF_BAGS_PER_BAG = 2;
+const SPREAD_HOUR = 12;
+
+export interface StockCount {
+  locationId: string;
+  bagTypeId: string;
+  weightKgPerBag: number;
+  /** Counted bags minus recorded bags. */
+  difference: number;
+  /** The first day of a shortfall that was burned but not logged. Null for any other cause. */
+  firstBurnDay: Day | null;
+  note: string | null;
+}
+
+/**
+ * Returns the day after the location's last consumption, else the day of its
+ * first entry. A summer without consumption is skipped, since the stove was off.
+ */
+export function suggestFirstBurnDay(
+  entries: readonly Entry[],
+  locationId: string,
+  today: Day,
+  months: SeasonMonths,
+): Day {
+  const localEntries = entries.filter(entry =>
+    listLocationIds(entry).includes(locationId),
+  );
+  const lastConsumption = localEntries
+    .filter(entry => entry.kind === 'consumption')
+    .at(-1);
+  const firstDay = lastConsumption
+    ? lastConsumption.day + 1
+    : (localEntries[0]?.day ?? today);
+
+  const period = getPeriod(today, months);
+  const gap = getGapBefore(period.seasonYear, months);
+  const isIdleSinceSummer =
+    period.kind === 'season' &&
+    gap.firstDay <= gap.lastDay &&
+    (!lastConsumption || lastConsumption.day < gap.firstDay);
+  return Math.min(
+    isIdleSinceSummer ? Math.max(firstDay, period.firstDay) : firstDay,
+    today,
+  );
+}
+
+/** Returns the bags of each day: multiples of 0.5 that differ by at most 0.5. */
+function spreadBags(bags: number, dayCount: number): number[] {
+  function getBagsBefore(dayIndex: number): number {
+    const halfBags = (bags * HALF_BAGS_PER_BAG * dayIndex) / dayCount;
+    return Math.floor(halfBags) / HALF_BAGS_PER_BAG;
+  }
+  return Array.from(
+    {length: dayCount},
+    (_, dayIndex) => getBagsBefore(dayIndex + 1) - getBagsBefore(dayIndex),
+  );
+}
+
+/** Splits `bags` into quantities that one consumption can hold. Zero gives none. */
+function splitAtLimit(bags: number): number[] {
+  const {max} = NUMBER_LIMITS.consumptionBags;
+  return Array.from({length: Math.ceil(bags / max)}, (_, index) =>
+    Math.min(max, bags - index * max),
+  );
+}
+
+/** Returns the entries that make the records match a count taken at `time`. */
+export function createCountEntries(
+  {difference, firstBurnDay, ...fields}: StockCount,
+  time: number,
+): (AdjustmentFields | ConsumptionFields)[] {
+  const now = new Date(time).toISOString();
+  if (difference === 0) {
+    return [];
+  }
+  if (difference > 0 || firstBurnDay === null) {
+    return [{...fields, kind: 'adjustment', at: now, bags: difference}];
+  }
+  const today = getLocalDay(time);
+  const firstDay = Math.min(firstBurnDay, today);
+  return spreadBags(-difference, today - firstDay + 1).flatMap(
+    (dailyBags, dayIndex) => {
+      const day = firstDay + dayIndex;
+      const at =
+        day === today ? now : getLocalDate(day, SPREAD_HOUR).toISOString();
+      return splitAtLimit(dailyBags).map((bags): ConsumptionFields => ({
+        ...fields,
+        kind: 'consumption',
+        at,
+        bags,
+      }));
+    },
+  );
+}
