@@ -37,6 +37,20 @@ async function drawIcon(size: number, cornerRadius = 0): Promise<Sharp> {
   return sharp(Buffer.from(background)).composite([{input: logo}]);
 }
 
+/** Google Play shows this 1024 × 500 banner above the listing. */
+function drawFeatureGraphic(): Sharp {
+  return sharp(LOGO)
+    .resize(300)
+    .extend({
+      top: 100,
+      right: 362,
+      bottom: 100,
+      left: 362,
+      background: BACKGROUND_COLOR,
+    })
+    .flatten({background: BACKGROUND_COLOR});
+}
+
 async function writeImage(image: Sharp, filePath: string): Promise<void> {
   mkdirSync(path.dirname(filePath), {recursive: true});
   await image.toFile(filePath);
@@ -83,7 +97,8 @@ async function generateIcons(): Promise<void> {
   for (const [name, density] of Object.entries(ANDROID_DENSITIES)) {
     await writeAndroidIcons(name, density);
   }
-  await writeImage(await drawIcon(512), 'assets/icon/play-store.png');
+  await writeImage(await drawIcon(512), 'assets/store/play-icon.png');
+  await writeImage(drawFeatureGraphic(), 'assets/store/play-feature.png');
 }
 
 generateIcons();
