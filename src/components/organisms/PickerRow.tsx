@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {Keyboard} from 'react-native';
+import {ListRow, type ListRowProps} from '../molecules/ListRow';
+import {OptionSheet, type SingleChoice} from './OptionSheet';
+import {useOverlay} from './useOverlay';
+
+type PickerRowProps<Value> = SingleChoice<Value> &
+  Pick<ListRowProps, 'label' | 'icon' | 'error'>;
+
+/** A list row that shows the selected option and opens the others in a sheet. */
+export function PickerRow<Value>({
+  label,
+  icon,
+  error,
+  ...choice
+}: PickerRowProps<Value>): ReactElement {
+  const sheet = useOverlay();
+  const selectedOption = choice.options.find(
+    option => option.value === choice.value,
+  );
+  return (
+    <>
+      <ListRow
+        label={label}
+        icon={icon}
+        error={error}
+        value={selectedOption?.label}
+        onPress={() => {
+          Keyboard.dismiss();
+          sheet.open();
+        }}
+      />
+      <OptionSheet {...sheet.props} {...choice} title={label} />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import {RADII, SIZES, SPACING} from '@theme/metrics';
+import {useTheme} from '@theme/useTheme';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../atoms/Text';
+import {Touchable} from '../../atoms/Touchable';
+import {useAnnouncement} from '../../atoms/useAnnouncement';
+import {CountdownBar} from './CountdownBar';
+import {UNDO_TIMEOUT_MS, type ToastContent} from './showToast';
+import {useToastClearance} from './toastClearance';
+
+interface ToastCardProps {
+  content: ToastContent;
+  onHide: () => void;
+}
+
+export function ToastCard({
+  content: {message, onUndo},
+  onHide,
+}: ToastCardProps): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const clearance = useToastClearance();
+  useAnnouncement(message);
+  return (
+    <View
+      style={[styles.column, {marginBottom: clearance.bottom + SPACING.gap}]}>
+      <View
+        style={[
+          styles.card,
+          {backgroundColor: colors.toast, marginRight: clearance.right},
+        ]}>
+        <Text
+          role="alert"
+          weight="semiBold"
+          color="onHero"
+          maxFontSizeMultiplier={1.5}
+          style={styles.message}>
+          {message}
+        </Text>
+        {onUndo && (
+          <>
+            <Touchable
+              onPress={() => {
+                onHide();
+                onUndo();
+              }}
+              style={styles.undoButton}>
+              <Text weight="bold" color="accent" maxFontSizeMultiplier={1.5}>
+                {t('actions.undo')}
+              </Text>
+            </Touchable>
+            <CountdownBar durationMs={UNDO_TIMEOUT_MS} />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: SIZES.contentWidth,
+    paddingHorizontal: SPACING.gutter,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.gap,
+    minHeight: SIZES.control,
+    paddingHorizontal: SPACING.gutter,
+    borderRadius: RADII.button,
+    overflow: 'hidden',
+  },
+  message: {flexGrow: 1, flexBasis: 110, paddingVertical: SPACING.small},
+  undoButton: {
+    justifyContent: 'center',
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+  },
+});
