@@ -3,7 +3,8 @@ import {seedPhone} from '../testing/seedPhone';
 
 /** With `?seed=NAME` in the address, replaces the stored data with the `PhoneSeed` at `/seeds/NAME`. */
 export async function applySeed(services: Services): Promise<void> {
-  const name = new URLSearchParams(location.search).get('seed');
+  const url = new URL(location.href);
+  const name = url.searchParams.get('seed');
   if (!name) {
     return;
   }
@@ -13,5 +14,6 @@ export async function applySeed(services: Services): Promise<void> {
   await keyValueStorage.removeMany(await keyValueStorage.getAllKeys());
   await seedPhone(services, seed);
   // A reload then acts as a restart of the app.
-  history.replaceState(null, '', '/');
+  url.searchParams.delete('seed');
+  history.replaceState(null, '', url);
 }

@@ -10,10 +10,17 @@ function resolveRequest(context, moduleName, platform) {
   );
 }
 
+function reportBundlingError(event) {
+  if (event.type === 'bundling_error') {
+    console.error(event.error.message);
+  }
+}
+
 module.exports = mergeConfig(phoneConfig, {
   // Metro's own cache key ignores the Babel configuration.
   cacheVersion: readFileSync(require.resolve('../../babel.config'), 'utf8'),
   maxWorkers: 2,
+  reporter: {update: reportBundlingError},
   resolver: {
     platforms: ['web'],
     resolveRequest,

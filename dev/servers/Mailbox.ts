@@ -3,17 +3,14 @@ import {setTimeout} from 'node:timers/promises';
 const TIMEOUT_MILLISECONDS = 15_000;
 const POLL_INTERVAL_MILLISECONDS = 20;
 
-export interface MailedCode {
-  email: string;
-  code: string;
-}
-
 /** Holds the latest unread code for each address. */
 export class Mailbox {
   private readonly codesByEmail = new Map<string, string>();
 
-  addCode = ({email, code}: MailedCode): void => {
-    this.codesByEmail.set(email, code);
+  addMail = ({email, code}: {email: string; code?: string}): void => {
+    if (code) {
+      this.codesByEmail.set(email, code);
+    }
   };
 
   /** Waits for an unread code, and marks it as read. */

@@ -16,7 +16,7 @@ export function FailureScreen({
     <View>
       <Text>{t(`failures.${failure}.title`)}</Text>
       <Text>{t(`failures.${failure}.message`)}</Text>
-      <Button title={t('actions.retry')} onPress={onRetry} />
+      <Button color="#111A4A" title={t('actions.retry')} onPress={onRetry} />
     </View>
   );
 }

@@ -1,0 +1,28 @@
+import {defineConfig} from '@playwright/test';
+import baseConfig from '../../playwright.config';
+import type {BackendOptions} from '../support/apiFixtures';
+import type {SceneOptions} from './sceneTest';
+
+export default defineConfig<SceneOptions, BackendOptions>({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: 'screenshots.spec.ts',
+  tsconfig: '../../tsconfig.json',
+  use: {
+    ...baseConfig.use,
+    backendKind: 'fake',
+    deviceScaleFactor: 2,
+    isMobile: true,
+  },
+  projects: [
+    {name: 'light'},
+    {name: 'dark', use: {colorScheme: 'dark'}},
+    {name: 'small', use: {viewport: {width: 320, height: 568}}},
+    {
+      name: 'tablet',
+      use: {viewport: {width: 820, height: 1180}, deviceScaleFactor: 1},
+    },
+    {name: 'german', use: {language: 'de', locale: 'de-DE'}},
+    {name: 'large-text', use: {fontScale: 2}},
+  ],
+});
