@@ -12,7 +12,7 @@ async function relaunchApp(services) {
 test('a signed-in user opens on the Stock tab', async () => {
   await renderApp();
 
-  expect(screen.getByRole('button', {name: /Stock/})).toBeSelected();
+  expect(screen.getByRole('tab', {name: 'Stock'})).toBeSelected();
 });
 
 test('unreadable storage shows a failure that can be retried', async () => {
@@ -24,7 +24,7 @@ test('unreadable storage shows a failure that can be retried', async () => {
   services.keyValueStorage.readError = null;
   fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
 
-  expect(await screen.findByRole('button', {name: /Stock/})).toBeSelected();
+  expect(await screen.findByRole('tab', {name: 'Stock'})).toBeSelected();
 });
 
 test('data from a newer release asks for an update', async () => {

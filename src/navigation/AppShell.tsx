@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StatusBar} from 'react-native';
+import {ToastHost} from '@components/organisms/toast/ToastHost';
 import {useTheme} from '@theme/useTheme';
 import {ErrorBoundary} from './ErrorBoundary';
 import {RootNavigator} from './RootNavigator';
@@ -15,6 +16,7 @@ export function AppShell(): ReactElement {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <ErrorBoundary>
         {hasLaunched && <RootNavigator onRetryLaunch={retryLaunch} />}
+        <ToastHost />
       </ErrorBoundary>
     </>
   );

@@ -1,13 +1,16 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {NavigatorTabBar} from '@components/organisms/NavigatorTabBar';
 import type {TabParamList} from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{headerShown: false}}>
+    <Tab.Navigator
+      screenOptions={{headerShown: false}}
+      tabBar={props => <NavigatorTabBar {...props} />}>
       <Tab.Screen name="Stock" component={View} />
       <Tab.Screen name="Statistics" component={View} />
       <Tab.Screen name="History" component={View} />
