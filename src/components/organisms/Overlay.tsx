@@ -63,18 +63,18 @@ export function Overlay({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => onClose()}>
       <DismissalObserver callbackRef={onClosedRef} />
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        testID="overlay-backdrop"
-        onPress={() => onClose()}
-        style={[StyleSheet.absoluteFill, {backgroundColor: colors.scrim}]}
-      />
       <KeyboardAvoidingView
         behavior="padding"
         onAccessibilityEscape={onClose}
         style={[styles.container, {justifyContent: position}]}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          testID="overlay-backdrop"
+          onPress={() => onClose()}
+          style={[StyleSheet.absoluteFill, {backgroundColor: colors.scrim}]}
+        />
         <ControlBackgroundContext value="background">
           {children}
         </ControlBackgroundContext>
@@ -84,5 +84,5 @@ export function Overlay({
 }
 
 const styles = StyleSheet.create({
-  container: {flex: 1, alignItems: 'center', pointerEvents: 'box-none'},
+  container: {flex: 1, alignItems: 'center'},
 });

@@ -1,0 +1,22 @@
+import {createFormatter} from '@i18n/formatter';
+import {FormatterContext} from '@i18n/FormatterContext';
+import {ServicesContext} from '@services/ServicesContext';
+import {render} from '@testing-library/react-native';
+import type {ReactElement} from 'react';
+import {createFakeServices} from '../fakes/createFakeServices';
+
+/** Renders a component in English with fake services, without a store or navigator. */
+export function renderComponent(element: ReactElement): void {
+  const formatter = createFormatter({
+    language: 'en',
+    deviceLanguageTags: ['en-GB'],
+    uses24HourClock: true,
+    currency: 'EUR',
+    weightUnit: 'kg',
+  });
+  render(
+    <ServicesContext value={createFakeServices()}>
+      <FormatterContext value={formatter}>{element}</FormatterContext>
+    </ServicesContext>,
+  );
+}
