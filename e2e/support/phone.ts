@@ -28,6 +28,11 @@ export async function launchApp(
 ): Promise<Page> {
   const page = await context.newPage();
   await applySafeAreaInsets(page);
+  await page.addInitScript(() => {
+    Object.defineProperty(navigator, 'onLine', {
+      value: !sessionStorage.getItem('offline'),
+    });
+  });
   if (seed) {
     url.searchParams.set('seed', 'test');
     await page.route('**/seeds/test', route => route.fulfill({json: seed}), {
@@ -45,21 +50,23 @@ export async function restartApp(page: Page): Promise<void> {
   await waitForLaunch(page);
 }
 
-/** On a phone the app's own files need no network, so they bypass the simulated outage. */
-async function routeWhileOffline(route: Route): Promise<void> {
-  if (new URL(route.request().url()).pathname.startsWith('/api/')) {
-    await route.abort('internetdisconnected');
-  } else {
-    await route.fulfill({response: await route.fetch()});
-  }
+function abortRequest(route: Route): Promise<void> {
+  return route.abort('internetdisconnected');
 }
 
+/** Playwright's own offline mode would also block the app's files, which a phone has installed. */
 export async function goOffline(page: Page): Promise<void> {
-  await page.context().route('**', routeWhileOffline);
-  await page.context().setOffline(true);
+  await page.route('**/api/**', abortRequest);
+  await page.evaluate(() => {
+    sessionStorage.setItem('offline', 'true');
+    dispatchEvent(new Event('offline'));
+  });
 }
 
 export async function goOnline(page: Page): Promise<void> {
-  await page.context().unroute('**', routeWhileOffline);
-  await page.context().setOffline(false);
+  await page.unroute('**/api/**', abortRequest);
+  await page.evaluate(() => {
+    sessionStorage.removeItem('offline');
+    dispatchEvent(new Event('online'));
+  });
 }
