@@ -8,6 +8,7 @@ import {FakeDeviceLocale} from './FakeDeviceLocale';
 import {FakeDocumentPicker} from './FakeDocumentPicker';
 import {FakeFiles} from './FakeFiles';
 import {FakeHaptics} from './FakeHaptics';
+import {rejectAsUnreachable} from './fakeHttpAdapters';
 import {FakeKeyValueStorage} from './FakeKeyValueStorage';
 import {FakeNotifications} from './FakeNotifications';
 import {FakeShareSheet} from './FakeShareSheet';
@@ -47,6 +48,7 @@ export function createFakeServices(
     documentPicker: new FakeDocumentPicker(),
     files: new FakeFiles(readFont),
     haptics: new FakeHaptics(),
+    httpAdapter: rejectAsUnreachable,
     keyValueStorage: new FakeKeyValueStorage(),
     notifications: new FakeNotifications(),
     shareSheet: new FakeShareSheet(),

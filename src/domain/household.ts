@@ -81,6 +81,10 @@ export function listRecords(household: Household): StoredRecord[] {
   return records.concat(bagTypes, locations, entries, tombstones);
 }
 
+export function listUnsyncedRecords(household: Household): StoredRecord[] {
+  return listRecords(household).filter(record => record.syncState !== 'synced');
+}
+
 /** Returns the records and tombstones with these ids, keyed by id. */
 export function findRecords(
   household: Household,

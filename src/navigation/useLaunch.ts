@@ -1,36 +1,38 @@
 import {useCallback, useEffect, useState} from 'react';
+import {AppState} from 'react-native';
 import {useServices} from '@services/ServicesContext';
-import {loadSession} from '@storage/sessionStorage';
 import {useAppDispatch} from '@store/hooks';
-import {loadFailed} from '@store/storageSlice';
-import {openHousehold} from '@store/storageThunks';
+import {restoreSession, stopSync} from '@sync/sessionThunks';
+import {syncNow} from '@sync/syncThunks';
 
 interface Launch {
   hasLaunched: boolean;
   retryLaunch: () => void;
 }
 
-/** Opens the stored session's household, if there is one, and then hides the splash screen. */
+/** Opens the stored session, if there is one, hides the splash screen, and syncs on each resume. */
 export function useLaunch(): Launch {
-  const {keyValueStorage, splashScreen} = useServices();
+  const {splashScreen} = useServices();
   const dispatch = useAppDispatch();
   const [hasLaunched, setHasLaunched] = useState(false);
 
-  const restoreSession = useCallback(async () => {
-    try {
-      const session = await loadSession(keyValueStorage);
-      if (session) {
-        await dispatch(openHousehold(session.userId));
-      }
-    } catch {
-      dispatch(loadFailed('readFailed'));
-    }
+  const launch = useCallback(async () => {
+    await dispatch(restoreSession());
     setHasLaunched(true);
-  }, [dispatch, keyValueStorage]);
+  }, [dispatch]);
 
   useEffect(() => {
-    void restoreSession();
-  }, [restoreSession]);
+    void launch();
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        void dispatch(syncNow());
+      }
+    });
+    return () => {
+      subscription.remove();
+      void dispatch(stopSync());
+    };
+  }, [dispatch, launch]);
 
   useEffect(() => {
     if (hasLaunched) {
@@ -38,5 +40,5 @@ export function useLaunch(): Launch {
     }
   }, [hasLaunched, splashScreen]);
 
-  return {hasLaunched, retryLaunch: restoreSession};
+  return {hasLaunched, retryLaunch: launch};
 }

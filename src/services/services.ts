@@ -1,3 +1,4 @@
+import type {AxiosAdapter} from 'axios';
 import type {ComponentType} from 'react';
 
 /** Everything that the app needs from the device. The entry point provides it. */
@@ -11,6 +12,8 @@ export interface Services {
   documentPicker: DocumentPicker;
   files: Files;
   haptics: Haptics;
+  /** Sends API requests. Without it, axios uses the platform's XMLHttpRequest. */
+  httpAdapter?: AxiosAdapter;
   keyValueStorage: KeyValueStorage;
   notifications: Notifications;
   shareSheet: ShareSheet;

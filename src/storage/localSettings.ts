@@ -2,11 +2,14 @@
 export interface LocalSettings {
   /** Where the next pull resumes. Null pulls everything. */
   syncPosition: {cursor: string; epoch: string} | null;
+  /** True from sign-in until the first pull has reached its last page. */
+  isRestoring: boolean;
   /** Set when a stored value could not be read, until the user dismisses the notice. */
   hasUnreadableData: boolean;
 }
 
 export const DEFAULT_LOCAL_SETTINGS: LocalSettings = {
   syncPosition: null,
+  isRestoring: false,
   hasUnreadableData: false,
 };

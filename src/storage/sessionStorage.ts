@@ -1,21 +1,63 @@
 import type {KeyValueStorage} from '@services/services';
 
 const SESSION_KEY = 'session';
+const CODE_REQUEST_KEY = 'codeRequest';
 
 export interface StoredSession {
   userId: string;
 }
 
-export async function loadSession(
+/** A mailed code that has not been entered yet. It is stored, because the app can be killed while the user reads the mail. */
+export interface CodeRequest {
+  email: string;
+  /** Null for a password reset. */
+  registrationId: string | null;
+  /** Milliseconds since the Unix epoch. */
+  sentTime: number;
+}
+
+async function loadValue<Value>(
   storage: KeyValueStorage,
-): Promise<StoredSession | null> {
-  const text = (await storage.getMany([SESSION_KEY]))[SESSION_KEY];
+  key: string,
+): Promise<Value | null> {
+  const text = (await storage.getMany([key]))[key];
   return text ? JSON.parse(text) : null;
 }
 
+function saveValue(
+  storage: KeyValueStorage,
+  key: string,
+  value: object | null,
+): Promise<void> {
+  return value
+    ? storage.setMany({[key]: JSON.stringify(value)})
+    : storage.removeMany([key]);
+}
+
+export function loadSession(
+  storage: KeyValueStorage,
+): Promise<StoredSession | null> {
+  return loadValue(storage, SESSION_KEY);
+}
+
+/** Null removes the session. */
 export function saveSession(
   storage: KeyValueStorage,
-  session: StoredSession,
+  session: StoredSession | null,
 ): Promise<void> {
-  return storage.setMany({[SESSION_KEY]: JSON.stringify(session)});
+  return saveValue(storage, SESSION_KEY, session);
+}
+
+export function loadCodeRequest(
+  storage: KeyValueStorage,
+): Promise<CodeRequest | null> {
+  return loadValue(storage, CODE_REQUEST_KEY);
+}
+
+/** Null removes the request. */
+export function saveCodeRequest(
+  storage: KeyValueStorage,
+  request: CodeRequest | null,
+): Promise<void> {
+  return saveValue(storage, CODE_REQUEST_KEY, request);
 }

@@ -22,7 +22,7 @@ import {storeRecords} from './storageThunks';
 export function saveRecords(
   drafts: readonly RecordDraft[],
 ): AppThunk<LiveRecord[]> {
-  return (dispatch, getState, {services}) => {
+  return (dispatch, getState, {services, sync}) => {
     const time = services.clock.getTime();
     const previousById = findRecords(
       getState().household,
@@ -33,6 +33,7 @@ export function saveRecords(
       return createVersion({...draft, id}, previousById.get(id), time);
     });
     dispatch(storeRecords(records));
+    sync?.scheduleSync();
     return records;
   };
 }
@@ -45,7 +46,7 @@ function isDeletable(record: StoredRecord): record is DeletableRecord {
 export function deleteRecords(
   ids: readonly string[],
 ): AppThunk<DeletableRecord[]> {
-  return (dispatch, getState, {services}) => {
+  return (dispatch, getState, {services, sync}) => {
     const time = services.clock.getTime();
     const records = [...findRecords(getState().household, ids).values()].filter(
       isDeletable,
@@ -53,6 +54,7 @@ export function deleteRecords(
     dispatch(
       storeRecords(records.map(record => createTombstone(record, time))),
     );
+    sync?.scheduleSync();
     return records;
   };
 }

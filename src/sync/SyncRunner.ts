@@ -1,0 +1,131 @@
+import {ApiFailure, isSessionFailure} from '@api/ApiFailure';
+import type {SendRequest} from '@api/apiTypes';
+import {createAuthorizedClient} from '@api/authorizedClient';
+import type {Services} from '@services/services';
+import type {AppDispatch, RootState, SyncControl} from '@store/createStore';
+import {selectPendingCount} from '@store/syncSelectors';
+import {connectivityChanged, syncEnded, syncStarted} from '@store/syncSlice';
+import {pullRecords} from './pullRecords';
+import {pushRecords} from './pushRecords';
+import {requeueFailedRecords} from './syncThunks';
+import {isRetriedAutomatically} from './syncStates';
+
+const SAVE_DELAY_MILLISECONDS = 300;
+const FIRST_BACKOFF_MILLISECONDS = 2000;
+const MAX_BACKOFF_MILLISECONDS = 120_000;
+
+interface SyncRunnerOptions {
+  dispatch: AppDispatch;
+  getState: () => RootState;
+  services: Services;
+  /** Called with the failure when the server refuses the refresh token. */
+  onSessionFailure: (error: unknown) => void;
+}
+
+/** Decides when one session syncs, and runs one sync at a time. */
+export class SyncRunner implements SyncControl {
+  readonly sendRequest: SendRequest;
+  private readonly abortController = new AbortController();
+  private currentRun: Promise<boolean> | null = null;
+  private isRepeatRequested = false;
+  private isRateLimited = false;
+  private backoffMilliseconds = FIRST_BACKOFF_MILLISECONDS;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private unsubscribe: (() => void) | undefined;
+
+  constructor(private readonly options: SyncRunnerOptions) {
+    this.sendRequest = createAuthorizedClient(
+      options.services,
+      this.abortController.signal,
+    );
+  }
+
+  /** Syncs now and on each reconnect. */
+  start(): void {
+    const {dispatch, services} = this.options;
+    let isLaunch = true;
+    this.unsubscribe = services.connectivity.subscribe(isOnline => {
+      dispatch(connectivityChanged(isOnline));
+      if (isOnline || isLaunch) {
+        dispatch(requeueFailedRecords(isRetriedAutomatically));
+        void this.syncNow();
+      }
+      isLaunch = false;
+    });
+  }
+
+  syncNow(): Promise<boolean> {
+    if (this.isRateLimited || this.isStopped()) {
+      return Promise.resolve(false);
+    }
+    this.isRepeatRequested = true;
+    this.currentRun ??= this.run();
+    return this.currentRun;
+  }
+
+  scheduleSync(): void {
+    if (!this.isRateLimited) {
+      this.startTimer(SAVE_DELAY_MILLISECONDS);
+    }
+  }
+
+  async stop(): Promise<void> {
+    this.unsubscribe?.();
+    clearTimeout(this.timer);
+    this.abortController.abort();
+    await this.currentRun;
+  }
+
+  private isStopped(): boolean {
+    return this.abortController.signal.aborted;
+  }
+
+  private startTimer(milliseconds: number): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => {
+      this.isRateLimited = false;
+      void this.syncNow();
+    }, milliseconds);
+  }
+
+  private async run(): Promise<boolean> {
+    const {dispatch, getState} = this.options;
+    clearTimeout(this.timer);
+    dispatch(syncStarted());
+    try {
+      while (this.isRepeatRequested || selectPendingCount(getState()) > 0) {
+        this.isRepeatRequested = false;
+        await dispatch(pushRecords(this.sendRequest));
+        await dispatch(pullRecords(this.sendRequest));
+      }
+      this.backoffMilliseconds = FIRST_BACKOFF_MILLISECONDS;
+      dispatch(syncEnded('succeeded'));
+      return true;
+    } catch (error) {
+      this.handleFailure(error);
+      return false;
+    } finally {
+      this.currentRun = null;
+    }
+  }
+
+  private handleFailure(error: unknown): void {
+    const {dispatch, onSessionFailure} = this.options;
+    if (this.isStopped()) {
+      dispatch(syncEnded(null));
+    } else if (isSessionFailure(error)) {
+      onSessionFailure(error);
+    } else if (error instanceof ApiFailure && error.code === 'rate_limited') {
+      dispatch(syncEnded('rateLimited'));
+      this.isRateLimited = true;
+      this.startTimer(error.retryAfterSeconds * 1000);
+    } else {
+      dispatch(syncEnded('unreachable'));
+      this.startTimer(this.backoffMilliseconds);
+      this.backoffMilliseconds = Math.min(
+        this.backoffMilliseconds * 2,
+        MAX_BACKOFF_MILLISECONDS,
+      );
+    }
+  }
+}

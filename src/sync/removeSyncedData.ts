@@ -1,0 +1,31 @@
+import {
+  listRecords,
+  listUnsyncedRecords,
+  type Household,
+} from '@domain/household';
+import type {HouseholdStorage} from '@storage/householdStorage';
+import type {LocalSettings} from '@storage/localSettings';
+import {collectReferencedIds} from './references';
+import {markPending} from './syncStates';
+
+/** Removes the cursor and all records but the unsynced ones and the bag types and locations that those use. */
+export function removeSyncedData(
+  storage: HouseholdStorage,
+  household: Household,
+  settings: LocalSettings,
+): Promise<void> {
+  const unsyncedRecords = listUnsyncedRecords(household);
+  if (unsyncedRecords.length === 0) {
+    return storage.clear();
+  }
+  const referencedIds = collectReferencedIds(unsyncedRecords);
+  for (const record of listRecords(household)) {
+    if (record.syncState !== 'synced' || referencedIds.has(record.id)) {
+      storage.stageRecords([markPending(record)]);
+    } else {
+      storage.stageRemovals([record.id]);
+    }
+  }
+  storage.stageSettings({...settings, syncPosition: null, isRestoring: true});
+  return storage.flush();
+}
