@@ -9,6 +9,7 @@ const email = z
   .toLowerCase()
   .max(254)
   .regex(z.regexes.html5Email, 'Expected an email address')
+  .refine(value => /@.+\./.test(value), 'Expected a domain such as example.com')
   .openapi({format: 'email'});
 const newPassword = textSchema.min(8).max(128);
 const existingPassword = textSchema.min(1).max(128);

@@ -1,0 +1,112 @@
+import {isForeignKeyViolation} from '../database/client.js';
+import {ApiError} from '../http/errors.js';
+import {takeChangeStamp, type AccountWrite} from '../sync/changeStamps.js';
+import {
+  findRecord,
+  findTombstone,
+  incrementRecordCount,
+  removeRecord,
+  removeTombstone,
+  saveRecord,
+  saveTombstone,
+  type RecordKey,
+} from './queries.js';
+import type {ApiRecord, Deletion, RecordInput} from './schemas.js';
+
+// Timestamps are normalized ISO 8601 in UTC, so they compare as strings.
+// On a tie the stored version wins.
+
+export async function putRecord(
+  write: AccountWrite,
+  key: RecordKey,
+  input: RecordInput,
+  maxRecordCount: number,
+): Promise<ApiRecord | Deletion> {
+  const record = await findRecord(write, key);
+  if (record && record.updatedAt >= input.updatedAt) {
+    return record;
+  }
+  const tombstone = record ? undefined : await findTombstone(write, key);
+  if (tombstone && tombstone.updatedAt >= input.updatedAt) {
+    if (key.entity.isReferenced && !tombstone.fields) {
+      // The deletion came first; this phone's entries may need to restore it.
+      await saveTombstone(write, key, {...tombstone, fields: input});
+    }
+    return toDeletion(key, tombstone.updatedAt);
+  }
+
+  if (tombstone) {
+    await removeTombstone(write, key);
+  } else if (!record) {
+    await reserveRecord(write, maxRecordCount);
+  }
+  let entryWrite = write;
+  for (const [field, entity] of Object.entries(key.entity.references)) {
+    const reference = {entity, id: String(input[field])};
+    if (!(await findRecord(write, reference))) {
+      await restoreReference(entryWrite, reference, field);
+      entryWrite = await takeChangeStamp(write.transaction, write.userId);
+    }
+  }
+  return saveRecord(entryWrite, key, input);
+}
+
+export async function deleteRecord(
+  write: AccountWrite,
+  key: RecordKey,
+  updatedAt: string,
+  maxRecordCount: number,
+): Promise<ApiRecord | Deletion> {
+  const record = await findRecord(write, key);
+  if (record && record.updatedAt >= updatedAt) {
+    return record;
+  }
+  const tombstone = record ? undefined : await findTombstone(write, key);
+  if (tombstone && tombstone.updatedAt >= updatedAt) {
+    return toDeletion(key, tombstone.updatedAt);
+  }
+
+  if (record) {
+    await removeRecord(write, key).catch((error: unknown) => {
+      throw isForeignKeyViolation(error)
+        ? new ApiError('record_in_use')
+        : error;
+    });
+  } else if (!tombstone) {
+    await reserveRecord(write, maxRecordCount);
+  }
+  await saveTombstone(write, key, {
+    updatedAt,
+    fields: record ?? tombstone?.fields ?? null,
+  });
+  return toDeletion(key, updatedAt);
+}
+
+function toDeletion({entity, id}: RecordKey, updatedAt: string): Deletion {
+  return {entity: entity.name, id, updatedAt, deleted: true};
+}
+
+async function reserveRecord(
+  write: AccountWrite,
+  maxRecordCount: number,
+): Promise<void> {
+  if ((await incrementRecordCount(write)) > maxRecordCount) {
+    throw new ApiError('record_limit_reached');
+  }
+}
+
+/** Undoes another phone's deletion of a bag type or location that is in use. */
+async function restoreReference(
+  write: AccountWrite,
+  key: RecordKey,
+  field: string,
+): Promise<void> {
+  const tombstone = await findTombstone(write, key);
+  if (!tombstone?.fields) {
+    const fields = {[field]: `Not one of the account's ${key.entity.name}`};
+    throw new ApiError('unknown_reference', {fields});
+  }
+  const updatedAt = new Date(Date.parse(tombstone.updatedAt) + 1).toISOString();
+  await removeTombstone(write, key);
+  await saveRecord(write, key, {...tombstone.fields, updatedAt});
+}

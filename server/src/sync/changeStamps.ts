@@ -1,0 +1,48 @@
+import {eq, sql} from 'drizzle-orm';
+import {
+  runTransaction,
+  type Database,
+  type Queryable,
+} from '../database/client.js';
+import {users} from '../database/tables/accounts.js';
+import {ApiError} from '../http/errors.js';
+
+/** A transaction that holds the lock on one user's row until it commits. */
+export interface AccountWrite {
+  transaction: Queryable;
+  userId: string;
+  /** This write's position in the account's change log, in microseconds. */
+  changeStamp: number;
+}
+
+/**
+ * Locks the user's row. Stamps therefore become visible in ascending order,
+ * and a reader's cursor cannot pass a write that has yet to commit.
+ */
+export async function takeChangeStamp(
+  transaction: Queryable,
+  userId: string,
+): Promise<AccountWrite> {
+  const clockMicroseconds = sql`(extract(epoch from clock_timestamp()) * 1000000)::bigint`;
+  const [row] = await transaction
+    .update(users)
+    .set({
+      lastChangeStamp: sql`greatest(${users.lastChangeStamp} + 1, ${clockMicroseconds})`,
+    })
+    .where(eq(users.id, userId))
+    .returning({changeStamp: users.lastChangeStamp});
+  if (!row) {
+    throw new ApiError('unauthorized');
+  }
+  return {transaction, userId, changeStamp: row.changeStamp};
+}
+
+export function runAccountWrite<Result>(
+  database: Database,
+  userId: string,
+  callback: (write: AccountWrite) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(database, async transaction =>
+    callback(await takeChangeStamp(transaction, userId)),
+  );
+}
