@@ -64,7 +64,7 @@ export const DARK_COLORS: Colors = {
   hero: '#1D2868',
   primary: '#F6D9A0',
   onPrimary: '#111A4A',
-  toast: '#343A5E',
+  toast: '#414873',
 
   purchaseText: '#8DB4FF',
   purchaseTint: '#1A2A55',

@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   target: {
     flexShrink: 1,
     minHeight: SIZES.touchTarget,
+    paddingVertical: 3,
     justifyContent: 'center',
   },
   pill: {

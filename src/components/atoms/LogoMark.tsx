@@ -3,22 +3,23 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
 
+/** The shapes of assets/icon/logo.svg, on a tile. */
 export function LogoMark({size = 72}: {size?: number}): ReactElement {
   const {bag, flame, logoTile} = ILLUSTRATION_COLORS;
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 72 72">
-        <Rect width={72} height={72} rx={18} fill={logoTile} />
+      <Svg width={size} height={size} viewBox="0 0 800 800">
+        <Rect width={800} height={800} rx={200} fill={logoTile} />
         <Path
-          d="M37 10c1.5 9 12.5 13 12.5 24a13.5 13.5 0 0 1-27 0c0-5 2.5-8.5 5.5-11 .4 3 1.5 5 3.5 6-.5-7 1-14 5.5-19z"
+          d="M416 115C416 200 552 252 552 376C552 456 484 516 400 516C316 516 248 456 248 376C248 326 274 288 314 262C312 298 326 320 352 328C360 250 354 170 416 115Z"
           fill={flame}
         />
         <Path
-          d="M36.5 31c1.5 4 5.5 6 5.5 10.5a6 6 0 0 1-12 0c0-4 4-6.5 6.5-10.5z"
+          d="M402 352C424 386 464 410 464 452C464 488 436 516 400 516C364 516 336 488 336 452C336 414 378 390 402 352Z"
           fill={bag}
         />
-        <Rect x={15.5} y={51} width={19.5} height={8} rx={4} fill={bag} />
-        <Rect x={37} y={51} width={19.5} height={8} rx={4} fill={bag} />
+        <Rect x={172} y={561} width={218} height={94} rx={47} fill={bag} />
+        <Rect x={410} y={561} width={218} height={94} rx={47} fill={bag} />
       </Svg>
     </View>
   );

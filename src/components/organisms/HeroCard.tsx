@@ -21,6 +21,8 @@ interface HeroCardProps {
   testID?: string;
 }
 
+const FULL_SIZE_CHARACTER_COUNT = 6;
+
 export function HeroCard({
   overline,
   value,
@@ -41,15 +43,21 @@ export function HeroCard({
         {badge}
       </View>
       <View accessible style={styles.line}>
-        <Text variant="display" color="onHero" style={styles.text}>
-          {value}
+        <Text
+          variant="display"
+          color="onHero"
+          style={[
+            styles.text,
+            value.length > FULL_SIZE_CHARACTER_COUNT && styles.longValue,
+          ]}>
+          {unit ? `${value} ` : value}
           {unit ? (
             <Text
               variant="section"
               weight="semiBold"
               color="onHero"
               style={styles.unit}>
-              {` ${unit}`}
+              {unit}
             </Text>
           ) : null}
         </Text>
@@ -90,11 +98,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
-    columnGap: SPACING.gap,
+    columnGap: SPACING.small,
     rowGap: SPACING.tiny,
   },
   header: {alignItems: 'center'},
   text: {maxWidth: '100%'},
+  longValue: {fontSize: 36, lineHeight: 48},
   // Android applies a nested span's line height to the whole line.
   unit: {lineHeight: undefined},
   footer: {gap: SPACING.gap, marginTop: SPACING.gutter},

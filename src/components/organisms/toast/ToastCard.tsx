@@ -1,4 +1,4 @@
-import {RADII, SIZES, SPACING} from '@theme/metrics';
+import {RADII, SHADOWS, SIZES, SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -77,9 +77,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     borderRadius: RADII.button,
     overflow: 'hidden',
+    boxShadow: SHADOWS.floating,
   },
-  message: {flexGrow: 1, flexBasis: 110, paddingVertical: SPACING.small},
+  message: {flexGrow: 1, flexBasis: 84, paddingVertical: SPACING.small},
   undoButton: {
+    alignItems: 'flex-end',
     justifyContent: 'center',
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
