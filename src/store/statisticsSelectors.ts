@@ -1,6 +1,9 @@
 import {listPeriods} from '@domain/periods';
+import type {Period} from '@domain/season';
+import {calculateStatistics} from '@domain/statistics/statistics';
 import type {Ledger} from '@domain/statistics/totals';
 import {createSelector} from '@reduxjs/toolkit';
+import type {RootState} from './createStore';
 import {
   selectConsumptions,
   selectEntries,
@@ -8,6 +11,7 @@ import {
   selectPurchases,
   selectToday,
 } from './householdSelectors';
+import {selectPace} from './stockSelectors';
 
 /** The seasons and gaps that contain an entry or today, newest first. */
 export const selectPeriods = createSelector(
@@ -18,4 +22,15 @@ export const selectPeriods = createSelector(
 export const selectLedger = createSelector(
   [selectPurchases, selectConsumptions],
   (purchases, consumptions): Ledger => ({purchases, consumptions}),
+);
+
+/** Everything that the Statistics tab shows for `period`, or for all time if it is null. */
+export const selectStatistics = createSelector(
+  [
+    selectLedger,
+    selectProfile,
+    selectPace,
+    (_state: RootState, period: Period | null) => period,
+  ],
+  calculateStatistics,
 );
