@@ -32,6 +32,11 @@ export const LIGHT_COLORS = {
   consumptionText: '#B04A05',
   consumptionTint: '#FEEEDF',
 
+  chartViolet: '#7A5AC8',
+  chartSlate: '#7C86A8',
+  chartTeal: '#16897F',
+  chartRose: '#C2457E',
+
   warning: '#FFC93C',
   onWarning: '#3A2A00',
   warningText: '#5A4200',
@@ -72,6 +77,11 @@ export const DARK_COLORS: Colors = {
 
   consumptionText: '#FFA866',
   consumptionTint: '#40281A',
+
+  chartViolet: '#A98EF0',
+  chartSlate: '#9AA3C4',
+  chartTeal: '#45C4B6',
+  chartRose: '#F08BB8',
 
   warningText: '#FFE08A',
   warningTint: '#3A3010',

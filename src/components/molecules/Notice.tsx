@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../atoms/Button';
 import {Icon, type IconName} from '../atoms/Icon';
 import {Text} from '../atoms/Text';
+import {Touchable} from '../atoms/Touchable';
 import {useAnnouncement} from '../atoms/useAnnouncement';
 
 interface NoticeProps {
@@ -14,6 +15,8 @@ interface NoticeProps {
   /** Defaults to the icon of `tone`. */
   icon?: IconName;
   action?: {label: string; onPress: () => void};
+  /** Makes the message a button that opens its details. */
+  onPress?: () => void;
   /** Has screen readers speak the message when it appears. Defaults to true for `danger`. */
   isAlert?: boolean;
 }
@@ -32,22 +35,38 @@ export function Notice({
   tone = 'neutral',
   icon = ICONS_BY_TONE[tone],
   action,
+  onPress,
   isAlert = tone === 'danger',
 }: NoticeProps): ReactElement {
   const {colors} = useTheme();
   const {background, foreground} = TINTS[tone];
   useAnnouncement(isAlert ? message : undefined);
+  const content = (
+    <>
+      <Icon name={icon} size={19} color={foreground} />
+      <Text variant="label" color={foreground} style={styles.message}>
+        {message}
+      </Text>
+    </>
+  );
   return (
     <View style={[styles.notice, {backgroundColor: colors[background]}]}>
-      <View
-        accessible
-        role={isAlert ? 'alert' : undefined}
-        style={styles.content}>
-        <Icon name={icon} size={19} color={foreground} />
-        <Text variant="label" color={foreground} style={styles.message}>
-          {message}
-        </Text>
-      </View>
+      {onPress ? (
+        <Touchable
+          aria-label={message}
+          onPress={() => onPress()}
+          style={styles.content}>
+          {content}
+          <Icon name="chevron-right" size={18} color={foreground} />
+        </Touchable>
+      ) : (
+        <View
+          accessible
+          role={isAlert ? 'alert' : undefined}
+          style={styles.content}>
+          {content}
+        </View>
+      )}
       {action && (
         <Button
           {...action}
@@ -77,7 +96,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.small,
-    minHeight: SIZES.touchTarget - 2,
+    minHeight: SIZES.touchTarget,
     paddingVertical: 10,
   },
   message: {flex: 1},

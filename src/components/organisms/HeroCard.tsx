@@ -18,6 +18,8 @@ interface HeroCardProps {
   caption?: string;
   /** Up to three. */
   figures?: HeroFigureProps[];
+  /** Under the figures. */
+  children?: ReactNode;
   testID?: string;
 }
 
@@ -31,6 +33,7 @@ export function HeroCard({
   aside,
   caption,
   figures = [],
+  children,
   testID,
 }: HeroCardProps): ReactElement {
   const {colors} = useTheme();
@@ -80,6 +83,7 @@ export function HeroCard({
               <HeroFigure key={figure.label} {...figure} />
             ))}
           </View>
+          {children}
         </View>
       )}
     </View>
