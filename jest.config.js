@@ -1,5 +1,6 @@
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native.*',
+  '@exodus/bytes',
   '@react-native.*',
   '@react-navigation',
   '@reduxjs/toolkit',
