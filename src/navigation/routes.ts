@@ -24,6 +24,7 @@ export type HouseholdParamList = {
   // Settings
 
   // Export and import
+  Export: undefined;
 
   // Account
 };
