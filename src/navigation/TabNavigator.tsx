@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {NavigatorTabBar} from '@components/organisms/NavigatorTabBar';
+import {StockScreen} from '@screens/StockScreen/StockScreen';
 import type {TabParamList} from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -11,7 +12,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={{headerShown: false}}
       tabBar={props => <NavigatorTabBar {...props} />}>
-      <Tab.Screen name="Stock" component={View} />
+      <Tab.Screen name="Stock" component={StockScreen} />
       <Tab.Screen name="Statistics" component={View} />
       <Tab.Screen name="History" component={View} />
       <Tab.Screen name="Settings" component={View} />

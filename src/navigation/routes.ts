@@ -20,6 +20,7 @@ export type HouseholdParamList = {
   CountStock: {locationId?: string; isOpeningStock?: boolean} | undefined;
 
   // Statistics
+  Outlook: undefined;
 
   // Settings
 

@@ -1,14 +1,17 @@
 import {calculateDailyRate} from '@domain/dailyRate';
+import {listBurnSources} from '@domain/quickBurn';
 import {suggestRestock} from '@domain/restock';
 import {estimateRunOut, type Pace} from '@domain/runOut';
 import {calculateStock} from '@domain/stock';
 import {createSelector} from '@reduxjs/toolkit';
 import {
+  selectBagTypes,
   selectConsumptions,
   selectCurrentPeriod,
   selectDefaultBagType,
   selectEntries,
   selectLatestPricedPurchase,
+  selectLocations,
   selectToday,
 } from './householdSelectors';
 
@@ -41,4 +44,10 @@ export const selectRunOut = createSelector(
 export const selectRestock = createSelector(
   [selectPace, selectDefaultBagType, selectLatestPricedPurchase],
   suggestRestock,
+);
+
+export const selectBurnSources = createSelector(
+  [selectLocations, selectBagTypes, selectDefaultBagType, selectStock],
+  (locations, bagTypes, defaultBagType, stock) =>
+    listBurnSources({locations, bagTypes, defaultBagType, stock}),
 );
