@@ -6,8 +6,6 @@ import {startNodeProcess} from './childProcess';
 import type {NodeProcess} from './childProcess';
 import {LOOPBACK_HOST} from './listen';
 
-const TSX_COMMAND = path.join(SERVER_DIRECTORY, 'node_modules/.bin/tsx');
-
 interface ApiServerOptions {
   port: number;
   databaseUrl: string;
@@ -23,7 +21,7 @@ export interface ApiServer extends NodeProcess {
 }
 
 export function checkServerPackages(): void {
-  if (!existsSync(TSX_COMMAND)) {
+  if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules/tsx'))) {
     throw new SetupError(
       "The server's packages are missing. Install them with: npm ci --prefix server",
     );
@@ -55,13 +53,11 @@ export async function startApiServer({
     args: ['--import=tsx', 'src/cli/migrate.ts'],
   }).waitForSuccess();
 
-  const runner = isWatching
-    ? [TSX_COMMAND, 'watch', '--clear-screen=false']
-    : ['--import=tsx'];
+  const watchArgs = isWatching ? ['--watch', '--watch-preserve-output'] : [];
   const server = startNodeProcess({
     ...options,
     name: 'The API server',
-    args: [...runner, 'src/main.ts'],
+    args: [...watchArgs, '--import=tsx', 'src/main.ts'],
   });
   const url = `http://${LOOPBACK_HOST}:${port}`;
   await server.waitUntilServing(`${url}/health`);
