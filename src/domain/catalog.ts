@@ -1,4 +1,4 @@
-import type {BagType, CatalogItem, Purchase} from './records';
+import type {BagType, CatalogItem, Entry, Purchase} from './records';
 
 export function filterActive<Item extends CatalogItem>(
   items: readonly Item[],
@@ -18,4 +18,15 @@ export function getDefaultBagType(
     activeBagTypes[0] ??
     null
   );
+}
+
+/** An edited entry keeps its own weight unless its bag type changes. An unknown bag type gives 0. */
+export function getBagWeightKg(
+  bagTypes: readonly BagType[],
+  bagTypeId: string,
+  editedEntry?: Entry,
+): number {
+  return editedEntry?.bagTypeId === bagTypeId
+    ? editedEntry.weightKgPerBag
+    : (bagTypes.find(bagType => bagType.id === bagTypeId)?.weightKg ?? 0);
 }

@@ -3,13 +3,12 @@ import {listLocationIds} from './entries';
 import {NUMBER_LIMITS} from './limits';
 import type {AdjustmentFields, ConsumptionFields, Entry} from './records';
 import {getGapBefore, getPeriod, type SeasonMonths} from './season';
+import type {HoldingKey} from './stock';
 
 const HALF_BAGS_PER_BAG = 2;
 const SPREAD_HOUR = 12;
 
-export interface StockCount {
-  locationId: string;
-  bagTypeId: string;
+interface StockCount extends HoldingKey {
   weightKgPerBag: number;
   /** Counted bags minus recorded bags. */
   difference: number;
@@ -96,5 +95,18 @@ export function createCountEntries(
         bags,
       }));
     },
+  );
+}
+
+/** Returns the first of `holdings` that has not been counted. */
+export function findNextHolding(
+  holdings: readonly HoldingKey[],
+  countedHoldings: readonly HoldingKey[],
+): HoldingKey | undefined {
+  return holdings.find(({locationId, bagTypeId}) =>
+    countedHoldings.every(
+      counted =>
+        counted.locationId !== locationId || counted.bagTypeId !== bagTypeId,
+    ),
   );
 }

@@ -1,5 +1,10 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {AdjustmentFormScreen} from '@screens/AdjustmentFormScreen/AdjustmentFormScreen';
+import {ConsumptionFormScreen} from '@screens/ConsumptionFormScreen/ConsumptionFormScreen';
+import {CountStockScreen} from '@screens/CountStockScreen/CountStockScreen';
+import {PurchaseFormScreen} from '@screens/PurchaseFormScreen/PurchaseFormScreen';
+import {TransferFormScreen} from '@screens/TransferFormScreen/TransferFormScreen';
 import type {HouseholdParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -11,6 +16,11 @@ export function HouseholdNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
 
       {/* Stock and entries */}
+      <Stack.Screen name="PurchaseForm" component={PurchaseFormScreen} />
+      <Stack.Screen name="ConsumptionForm" component={ConsumptionFormScreen} />
+      <Stack.Screen name="TransferForm" component={TransferFormScreen} />
+      <Stack.Screen name="AdjustmentForm" component={AdjustmentFormScreen} />
+      <Stack.Screen name="CountStock" component={CountStockScreen} />
 
       {/* Statistics */}
 

@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {NavigatorTabBar} from '@components/organisms/NavigatorTabBar';
+import {HistoryScreen} from '@screens/HistoryScreen/HistoryScreen';
 import {StockScreen} from '@screens/StockScreen/StockScreen';
 import type {TabParamList} from './routes';
 
@@ -14,7 +15,7 @@ export function TabNavigator(): ReactElement {
       tabBar={props => <NavigatorTabBar {...props} />}>
       <Tab.Screen name="Stock" component={StockScreen} />
       <Tab.Screen name="Statistics" component={View} />
-      <Tab.Screen name="History" component={View} />
+      <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Settings" component={View} />
     </Tab.Navigator>
   );

@@ -1,0 +1,109 @@
+import {Divider} from '@components/atoms/Divider';
+import type {Entry} from '@domain/records';
+import {useFormatter} from '@i18n/FormatterContext';
+import {useNavigation} from '@react-navigation/native';
+import {useAppSelector} from '@store/hooks';
+import {selectLocationsById, selectToday} from '@store/householdSelectors';
+import {RADII, SPACING} from '@theme/metrics';
+import {useTheme} from '@theme/useTheme';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Pressable} from 'react-native-gesture-handler';
+import {SyncStateIcon} from '../../shared/SyncStateIcon';
+import {useDeleteEntry} from '../../shared/useDeleteEntry';
+import {mapEntryToRowText} from '../mappers';
+import {EntrySummary} from './EntrySummary';
+import {SwipeToDelete} from './SwipeToDelete';
+
+interface EntryRowProps {
+  entry: Entry;
+  isFirstOfDay: boolean;
+  isLastOfDay: boolean;
+}
+
+const FORM_ROUTES = {
+  purchase: 'PurchaseForm',
+  consumption: 'ConsumptionForm',
+  transfer: 'TransferForm',
+  adjustment: 'AdjustmentForm',
+} as const;
+
+/** One row of a day's card. */
+export const EntryRow = memo(function EntryRow({
+  entry,
+  isFirstOfDay,
+  isLastOfDay,
+}: EntryRowProps): ReactElement {
+  const {t} = useTranslation(['history', 'common']);
+  const {colors} = useTheme();
+  const navigation = useNavigation();
+  const deleteEntry = useDeleteEntry();
+  const text = mapEntryToRowText(entry, {
+    formatter: useFormatter(),
+    today: useAppSelector(selectToday),
+    locationsById: useAppSelector(selectLocationsById),
+  });
+  const surface = {backgroundColor: colors.surface};
+  return (
+    <View
+      style={[
+        styles.card,
+        surface,
+        isFirstOfDay && styles.firstOfDay,
+        isLastOfDay && styles.lastOfDay,
+      ]}>
+      {!isFirstOfDay && (
+        <View style={styles.divider}>
+          <Divider />
+        </View>
+      )}
+      <SwipeToDelete onDelete={() => deleteEntry(entry.id)}>
+        <View style={[styles.row, surface]}>
+          {/* Unlike React Native's, this Pressable is cancelled by the swipe. */}
+          <Pressable
+            role="button"
+            testID="history-entry"
+            aria-label={text.sentence}
+            accessibilityHint={t('editHint')}
+            accessibilityActions={[
+              {name: 'delete', label: t('common:actions.delete')},
+            ]}
+            onAccessibilityAction={({nativeEvent}) => {
+              if (nativeEvent.actionName === 'delete') {
+                deleteEntry(entry.id);
+              }
+            }}
+            onPress={() =>
+              navigation.navigate(FORM_ROUTES[entry.kind], {entryId: entry.id})
+            }
+            style={({pressed}) => [styles.target, pressed && styles.pressed]}>
+            <EntrySummary entry={entry} text={text} />
+          </Pressable>
+          {entry.syncState === 'failed' && (
+            <View style={styles.retryButton}>
+              <SyncStateIcon record={entry} />
+            </View>
+          )}
+        </View>
+      </SwipeToDelete>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {overflow: 'hidden'},
+  firstOfDay: {
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  lastOfDay: {
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+  divider: {paddingHorizontal: SPACING.gutter},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  target: {flex: 1},
+  pressed: {opacity: 0.65},
+  retryButton: {marginLeft: -SPACING.gap, marginRight: SPACING.tiny},
+});
