@@ -13,6 +13,7 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  testEnvironment: '<rootDir>/dev/testing/jestEnvironment.js',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.js'],
   testTimeout: 60_000,

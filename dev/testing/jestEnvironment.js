@@ -1,0 +1,18 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+/** A test sees a copy of `process.env`, so only its environment can change the time zone. */
+module.exports = class extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = timeZone => {
+      process.env.TZ = timeZone;
+    };
+  }
+
+  /** Every test starts in one zone with daylight saving time, whatever the machine's is. */
+  handleTestEvent(event) {
+    if (event.name === 'setup' || event.name === 'test_done') {
+      process.env.TZ = 'Europe/Paris';
+    }
+  }
+};
