@@ -1,10 +1,10 @@
-import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {createElement, type ReactElement} from 'react';
 import type {DatePickerProps} from '@services/services';
 
 /** A test picks a date with `fireEvent(screen.getByTestId('date-picker'), 'confirm', date)`. */
 export function FakeDatePicker({
   isVisible,
 }: DatePickerProps): ReactElement | null {
-  return isVisible ? <View testID="date-picker" /> : null;
+  // Not imported from react-native, which Node cannot load, so that commands can use the fakes.
+  return isVisible ? createElement('View', {testID: 'date-picker'}) : null;
 }

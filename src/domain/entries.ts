@@ -1,5 +1,11 @@
 import {getLocalDay, parseIsoDate, type Day, type DayRange} from './calendar';
-import type {Entry, EntryKind, EntryRecord, StoredRecord} from './records';
+import type {
+  Entry,
+  EntryFields,
+  EntryKind,
+  EntryRecord,
+  StoredRecord,
+} from './records';
 
 /*
  * Every `entries` parameter in this directory is sorted oldest first, as
@@ -98,7 +104,7 @@ export function filterByKind<Kind extends EntryKind>(
   );
 }
 
-export function listLocationIds(entry: EntryRecord): string[] {
+export function listLocationIds(entry: EntryFields): string[] {
   return entry.kind === 'transfer'
     ? [entry.fromLocationId, entry.toLocationId]
     : [entry.locationId];

@@ -1,13 +1,16 @@
 import {MAX_LENGTHS} from '@domain/limits';
 import type {CatalogItem} from '@domain/records';
 
-/** Names that differ only in case or spacing have the same key. */
+/** Names that differ only in case, spacing or a final full stop have the same key. */
 export function getNameKey(name: string): string {
-  return name.normalize('NFC').replace(/\s+/g, '').toLowerCase();
+  return name
+    .normalize('NFKC')
+    .replace(/\s+|\.$/g, '')
+    .toLowerCase();
 }
 
 /** A CSV file identifies a location by its label, and a bag type by its label and weight. */
-export function getCatalogKey(label: string, weightKg?: number): string {
+function getCatalogKey(label: string, weightKg?: number): string {
   return `${weightKg ?? ''} ${getNameKey(label)}`;
 }
 

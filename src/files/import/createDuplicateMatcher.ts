@@ -1,0 +1,58 @@
+import {getLocalDay} from '@domain/calendar';
+import {listLocationIds} from '@domain/entries';
+import type {Entry, EntryFields} from '@domain/records';
+import type {ImportSettings} from './types';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+/**
+ * Returns a function that tells whether the household already has an entry.
+ * Each existing entry matches once, so two identical rows need two entries.
+ * Only what the file states is compared: a sheet without times matches entries
+ * that were logged at any time of that day.
+ */
+export function createDuplicateMatcher(
+  existingEntries: readonly Entry[],
+  {mapping, locationId, bagTypeId}: ImportSettings,
+  {keysById, hasTimes}: {keysById: Map<string, string>; hasTimes: boolean},
+): (entry: EntryFields, time: number) => boolean {
+  const hasLocations = (mapping.location ?? locationId) !== undefined;
+  const hasBagTypes = (mapping.bagType ?? bagTypeId) !== undefined;
+  const hasWeights = mapping.bagWeight !== undefined;
+  const hasPrices = (mapping.totalPrice ?? mapping.bagPrice) !== undefined;
+
+  function getDateKey(time: number): number {
+    // Spreadsheets drop the seconds when they save a file again.
+    return hasTimes
+      ? Math.floor(time / MILLISECONDS_PER_MINUTE)
+      : getLocalDay(time);
+  }
+
+  function getKey(entry: EntryFields, time: number): string {
+    const isPurchase = entry.kind === 'purchase';
+    return [
+      entry.kind,
+      isPurchase ? entry.date : getDateKey(time),
+      entry.bags,
+      hasLocations && listLocationIds(entry).join(),
+      hasBagTypes && keysById.get(entry.bagTypeId),
+      hasWeights && entry.weightKgPerBag,
+      hasPrices && isPurchase && entry.totalPrice,
+    ].join('\n');
+  }
+
+  const countsByKey = new Map<string, number>();
+  for (const entry of existingEntries) {
+    const key = getKey(entry, entry.time);
+    countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
+  }
+
+  return (entry, time) => {
+    const key = getKey(entry, time);
+    const count = countsByKey.get(key) ?? 0;
+    if (count > 0) {
+      countsByKey.set(key, count - 1);
+    }
+    return count > 0;
+  };
+}

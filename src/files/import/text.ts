@@ -1,0 +1,30 @@
+/** Returns lowercase words without accents or punctuation, for matching keywords. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/ß/g, 'ss')
+    .replace(/[^a-z0-9€$£]+/g, ' ')
+    .trim();
+}
+
+/** Sheets fill empty cells with a dash, and accounting formats add the currency sign. */
+export function isBlank(cell: string): boolean {
+  return cell === '' || /^[€$£]?\s*[-–—]\s*[€$£]?$/.test(cell);
+}
+
+/** Most cells repeat, so each distinct text is parsed once. */
+export function memoizeByText<Result>(
+  parse: (text: string) => Result,
+): (text: string) => Result {
+  const resultsByText = new Map<string, Result>();
+  return text => {
+    let result = resultsByText.get(text);
+    if (result === undefined) {
+      result = parse(text);
+      resultsByText.set(text, result);
+    }
+    return result;
+  };
+}
