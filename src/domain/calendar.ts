@@ -11,6 +11,7 @@ export interface DayRange {
 }
 
 export const MONTHS_PER_YEAR = 12;
+export const MONTHS_OF_YEAR = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
 

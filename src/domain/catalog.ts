@@ -1,4 +1,9 @@
+import {listLocationIds} from './entries';
 import type {BagType, CatalogItem, Entry, Purchase} from './records';
+import {getStockQuantity, type Quantity, type Stock} from './stock';
+import {normalizeText} from './text';
+
+export type CatalogKind = CatalogItem['kind'];
 
 export function filterActive<Item extends CatalogItem>(
   items: readonly Item[],
@@ -29,4 +34,43 @@ export function getBagWeightKg(
   return editedEntry?.bagTypeId === bagTypeId
     ? editedEntry.weightKgPerBag
     : (bagTypes.find(bagType => bagType.id === bagTypeId)?.weightKg ?? 0);
+}
+
+/** Returns the other item, archived or not, that has `name`. An item may always keep its own name. */
+export function findDuplicate(
+  items: readonly CatalogItem[],
+  name: string,
+  editedItem?: CatalogItem,
+): CatalogItem | undefined {
+  const key = normalizeText(name);
+  return editedItem && normalizeText(editedItem.name) === key
+    ? undefined
+    : items.find(item => normalizeText(item.name) === key);
+}
+
+/** Logging needs one active item of each kind, so the last can be neither archived nor deleted. */
+export function isLastActive(
+  item: CatalogItem,
+  items: readonly CatalogItem[],
+): boolean {
+  return !item.archived && filterActive(items).every(({id}) => id === item.id);
+}
+
+/** Only an item without entries can be deleted. */
+export function countEntries(
+  item: CatalogItem,
+  entries: readonly Entry[],
+): number {
+  return entries.filter(entry =>
+    item.kind === 'bagType'
+      ? entry.bagTypeId === item.id
+      : listLocationIds(entry).includes(item.id),
+  ).length;
+}
+
+export function getItemStock(item: CatalogItem, stock: Stock): Quantity {
+  return getStockQuantity(
+    stock,
+    item.kind === 'bagType' ? {bagTypeId: item.id} : {locationId: item.id},
+  );
 }

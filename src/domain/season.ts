@@ -3,7 +3,9 @@ import {
   getFirstDay,
   getLastDay,
   getMonth,
+  getMonthOfYear,
   getYear,
+  listMonths,
   MONTHS_PER_YEAR,
   type Day,
   type DayRange,
@@ -37,6 +39,12 @@ export function getSeason(seasonYear: number, months: SeasonMonths): Period {
     firstDay: getFirstDay(createMonth(seasonYear, seasonStartMonth)),
     lastDay: getLastDay(createMonth(endYear, seasonEndMonth)),
   };
+}
+
+/** Lists the season's months in order. January is 1. */
+export function listSeasonMonths(months: SeasonMonths): number[] {
+  const anyYear = 2000;
+  return listMonths(getSeason(anyYear, months)).map(getMonthOfYear);
 }
 
 /** For a twelve-month season the gap is empty: `firstDay` is after `lastDay`. */

@@ -11,6 +11,16 @@ export function fromGrams(grams: number, unit: WeightUnit = 'kg'): number {
   return grams / GRAMS_PER_UNIT[unit];
 }
 
+/** Returns the weight with the fewest decimals that converts back to `grams`: 40 lb for 18,144 g, not 40.001. */
+export function getShortestWeight(grams: number, unit: WeightUnit): number {
+  const weight = fromGrams(grams, unit);
+  return (
+    [0, 1, 2, 3]
+      .map(decimalCount => Number(weight.toFixed(decimalCount)))
+      .find(roundedWeight => toGrams(roundedWeight, unit) === grams) ?? weight
+  );
+}
+
 export function toCents(amount: number): number {
   return Math.round(amount * CENTS_PER_UNIT);
 }

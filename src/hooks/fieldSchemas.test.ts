@@ -44,9 +44,9 @@ test('40 lb is stored as 18.144 kg', () => {
 });
 
 test.each([
-  ['1.11', 0.503],
-  ['220.46', 99.999],
-])('the pound limit %s lies within the kilogram limits', (pounds, expected) => {
+  ['1.102', 0.5],
+  ['220.462', 100],
+])('the pound limit %s equals the kilogram limit', (pounds, expected) => {
   const {weightSchema} = createSchemas({weightUnit: 'lb'});
   expect(weightSchema.parse(pounds)).toBe(expected);
 });

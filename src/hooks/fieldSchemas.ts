@@ -33,10 +33,10 @@ export interface FieldSchemas {
   weightSchema: TextSchema<number>;
 }
 
-/** The pound limits are the kilogram limits, rounded inwards. */
+/** The pound limits convert to the kilogram limits, so every stored weight is valid in pounds. */
 const WEIGHT_LIMITS: Record<WeightUnit, NumberLimits> = {
   kg: NUMBER_LIMITS.weightKg,
-  lb: {...NUMBER_LIMITS.weightKg, min: 1.11, max: 220.46},
+  lb: {...NUMBER_LIMITS.weightKg, min: 1.102, max: 220.462},
 };
 
 const PRECISION_KEYS = new Map<
@@ -65,8 +65,8 @@ export function createFieldSchemas(formatter: Formatter): FieldSchemas {
       return t(PRECISION_KEYS.get(limits.step) ?? 'threeDecimals');
     }
     return t(error, {
-      min: formatter.formatNumber(limits.min, {maxDecimals: 2}),
-      max: formatter.formatNumber(limits.max, {maxDecimals: 2}),
+      min: formatter.formatNumber(limits.min, {maxDecimals: 3}),
+      max: formatter.formatNumber(limits.max, {maxDecimals: 3}),
     });
   }
 

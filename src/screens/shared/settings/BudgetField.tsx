@@ -1,0 +1,20 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FormTextField} from '@components/molecules/FormTextField';
+import {useFormatter} from '@i18n/FormatterContext';
+import type {BudgetForm} from './useSettingsForms';
+
+export function BudgetField({form}: {form: BudgetForm}): ReactElement {
+  const {t} = useTranslation('settings');
+  const {currencySymbol} = useFormatter();
+  return (
+    <FormTextField
+      control={form.control}
+      name="annualBudget"
+      label={t('budget.title')}
+      suffix={currencySymbol}
+      hint={t('budget.hint')}
+      inputMode="decimal"
+    />
+  );
+}
