@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {NavigatorTabBar} from '@components/organisms/NavigatorTabBar';
 import {HistoryScreen} from '@screens/HistoryScreen/HistoryScreen';
+import {StatisticsScreen} from '@screens/StatisticsScreen/StatisticsScreen';
 import {StockScreen} from '@screens/StockScreen/StockScreen';
 import type {TabParamList} from './routes';
 
@@ -14,7 +15,7 @@ export function TabNavigator(): ReactElement {
       screenOptions={{headerShown: false}}
       tabBar={props => <NavigatorTabBar {...props} />}>
       <Tab.Screen name="Stock" component={StockScreen} />
-      <Tab.Screen name="Statistics" component={View} />
+      <Tab.Screen name="Statistics" component={StatisticsScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Settings" component={View} />
     </Tab.Navigator>

@@ -55,7 +55,7 @@ export function Notice({
         <Touchable
           aria-label={message}
           onPress={() => onPress()}
-          style={styles.content}>
+          style={[styles.content, styles.action]}>
           {content}
           <Icon name="chevron-right" size={18} color={foreground} />
         </Touchable>

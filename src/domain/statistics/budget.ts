@@ -41,6 +41,8 @@ export type Projection =
   | {status: 'finished' | 'notStarted' | 'noDailyRate' | 'noPrice'};
 
 export interface Budget extends SeasonSpending {
+  /** The gap before `season`. */
+  gap: Period;
   season: Period;
   /** Null if no budget is set. */
   budgetCents: number | null;
@@ -120,6 +122,7 @@ export function calculateBudget(
   const spending = calculateSeasonSpending(purchases, seasonYear, settings);
   return {
     ...spending,
+    gap: getGapBefore(seasonYear, settings),
     season,
     budgetCents: settings.annualBudget ? toCents(settings.annualBudget) : null,
     projection: projectCost(

@@ -37,9 +37,18 @@ export interface CheapestMonth {
   samples: PriceSample[];
 }
 
+/** The latest month's price beside the average of all earlier purchases. */
+export interface PriceChange {
+  latest: MonthlyPrice;
+  earlierCentsPerKg: number;
+  changeRatio: number;
+}
+
 export interface PriceAnalysis {
   /** One item for each month that has purchases, oldest first. */
   trend: MonthlyPrice[];
+  /** Null unless `trend` has two months. */
+  change: PriceChange | null;
   /** Cheapest first. Empty unless there are suppliers to compare. */
   suppliers: SupplierPrice[];
   cheapestMonth: CheapestMonth | null;
@@ -75,6 +84,31 @@ function getAveragePrice(purchases: readonly Purchase[]): AveragePrice {
   };
 }
 
+/** `prices` must have an item other than `excludedPrice`. */
+function getOtherCentsPerKg(
+  prices: readonly MonthlyPrice[],
+  excludedPrice: MonthlyPrice,
+): number {
+  const others = prices.filter(price => price !== excludedPrice);
+  return (
+    (sumValues(others, ({cents}) => cents) * toGrams(1)) /
+    sumValues(others, ({grams}) => grams)
+  );
+}
+
+function getPriceChange(trend: readonly MonthlyPrice[]): PriceChange | null {
+  const latest = trend.at(-1);
+  if (!latest || trend.length === 1) {
+    return null;
+  }
+  const earlierCentsPerKg = getOtherCentsPerKg(trend, latest);
+  return {
+    latest,
+    earlierCentsPerKg,
+    changeRatio: latest.centsPerKg / earlierCentsPerKg - 1,
+  };
+}
+
 function listSupplierPrices(purchases: readonly Purchase[]): SupplierPrice[] {
   const suppliers = groupItems(purchases, ({supplier}) =>
     (supplier ?? '').replace(/\s/g, '').toLowerCase(),
@@ -100,13 +134,10 @@ function listPriceSamples(
     .filter(([, prices]) => prices.length > 1)
     .flatMap(([seasonYear, prices]) => {
       const season = getSeason(seasonYear, months);
-      const yearCents = sumValues(prices, ({cents}) => cents);
-      const yearGrams = sumValues(prices, ({grams}) => grams);
       return prices.map(price => ({
         season,
         price,
-        otherCentsPerKg:
-          ((yearCents - price.cents) * toGrams(1)) / (yearGrams - price.grams),
+        otherCentsPerKg: getOtherCentsPerKg(prices, price),
       }));
     });
 }
@@ -149,6 +180,7 @@ export function analyzePrices(
   );
   return {
     trend,
+    change: getPriceChange(trend),
     suppliers: listSupplierPrices(pricedPurchases),
     cheapestMonth: findCheapestMonth(trend, months),
   };

@@ -138,6 +138,13 @@ describe('the running season', () => {
     );
   });
 
+  it('compares the price of December to 693.00 for 1,650 kg before it', () => {
+    expect(statistics.prices.change).toMatchObject({
+      earlierCentsPerKg: 42,
+      changeRatio: expect.closeTo(0.29932, 5),
+    });
+  });
+
   it('has supplier prices', () => {
     expect(statistics.prices.suppliers).toMatchObject([
       {name: 'Mill', centsPerKg: 41.2},
