@@ -14,9 +14,12 @@ export function renderComponent(element: ReactElement): void {
     currency: 'EUR',
     weightUnit: 'kg',
   });
-  render(
-    <ServicesContext value={createFakeServices()}>
-      <FormatterContext value={formatter}>{element}</FormatterContext>
-    </ServicesContext>,
-  );
+  const services = createFakeServices();
+  render(element, {
+    wrapper: ({children}) => (
+      <ServicesContext value={services}>
+        <FormatterContext value={formatter}>{children}</FormatterContext>
+      </ServicesContext>
+    ),
+  });
 }

@@ -65,6 +65,8 @@ export function LineChart({
           {dataSet.length > 0 && (
             <View style={MARKS_STYLE}>
               <GiftedLineChart
+                // gifted-charts keeps its old paths when only dataSet changes.
+                key={JSON.stringify(dataSet)}
                 {...getMarkProps(plot, scale)}
                 dataSet={dataSet}
                 xOffset={0}

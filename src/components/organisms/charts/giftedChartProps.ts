@@ -16,6 +16,7 @@ interface MarkProps {
   endSpacing: number;
   hideAxesAndRules: boolean;
   disableScroll: boolean;
+  animationDuration: number;
 }
 
 /**
@@ -34,6 +35,8 @@ export function getMarkProps(plot: Plot, scale: AxisScale): MarkProps {
     endSpacing: 0,
     hideAxesAndRules: true,
     disableScroll: true,
+    // Its entrance animations run on the JavaScript thread for seconds, even without isAnimated.
+    animationDuration: 0,
   };
 }
 
