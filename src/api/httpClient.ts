@@ -14,6 +14,7 @@ export function createHttpClient(
     baseURL: apiUrl,
     adapter: httpAdapter,
     responseType: 'json',
+    transitional: {silentJSONParsing: false},
   });
 
   return async (method, path, {id = '', query, body}, accessToken) => {

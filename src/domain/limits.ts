@@ -18,9 +18,10 @@ export const NUMBER_LIMITS = {
   countedBags: {min: 0, max: 10_000, step: 0.5},
 } satisfies Record<string, NumberLimits>;
 
-export const MAX_LENGTHS = {name: 30, supplier: 100, note: 200};
+export const MAX_LENGTHS = {name: 30, supplier: 100, note: 200, email: 254};
 
 export const PASSWORD_LENGTH = {min: 8, max: 128};
+export const CODE_LENGTH = 6;
 
 export const EARLIEST_ENTRY_DAY = parseIsoDate('2000-01-01');
 export const MAX_DAYS_AHEAD = 1;

@@ -5,6 +5,7 @@ import {ConsumptionFormScreen} from '@screens/ConsumptionFormScreen/ConsumptionF
 import {CountStockScreen} from '@screens/CountStockScreen/CountStockScreen';
 import {PurchaseFormScreen} from '@screens/PurchaseFormScreen/PurchaseFormScreen';
 import {TransferFormScreen} from '@screens/TransferFormScreen/TransferFormScreen';
+import {DeleteAccountScreen} from '@screens/DeleteAccountScreen/DeleteAccountScreen';
 import type {HouseholdParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -29,6 +30,7 @@ export function HouseholdNavigator(): ReactElement {
       {/* Export and import */}
 
       {/* Account */}
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,5 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Stock: undefined;
@@ -28,7 +29,20 @@ export type HouseholdParamList = {
   Export: undefined;
 
   // Account
+  DeleteAccount: undefined;
 };
+
+/** The screens of a signed-out user. */
+export type AccountParamList = {
+  Welcome: undefined;
+  CreateAccount: {email: string};
+  VerifyEmail: {email: string; registrationId: string};
+  ForgotPassword: {email: string};
+  ResetPassword: {email: string};
+};
+
+export type AccountScreenProps<Name extends keyof AccountParamList> =
+  NativeStackScreenProps<AccountParamList, Name>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's documented way to type useNavigation.

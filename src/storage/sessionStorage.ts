@@ -7,11 +7,14 @@ export interface StoredSession {
   userId: string;
 }
 
-/** A mailed code that has not been entered yet. It is stored, because the app can be killed while the user reads the mail. */
-export interface CodeRequest {
+export interface CodeTarget {
   email: string;
   /** Null for a password reset. */
   registrationId: string | null;
+}
+
+/** A mailed code that has not been entered yet. It is stored, because the app can be killed while the user reads the mail. */
+export interface CodeRequest extends CodeTarget {
   /** Milliseconds since the Unix epoch. */
   sentTime: number;
 }

@@ -1,6 +1,6 @@
 import type {Schemas} from '@api/apiTypes';
 import {createHttpClient} from '@api/httpClient';
-import {saveCodeRequest, type CodeRequest} from '@storage/sessionStorage';
+import {saveCodeRequest, type CodeTarget} from '@storage/sessionStorage';
 import type {AppThunk} from '@store/createStore';
 import {codeRequestChanged, signedOut} from '@store/sessionSlice';
 import {signIn} from './accountThunks';
@@ -10,30 +10,32 @@ import {beginSession} from './sessionThunks';
 
 /** Null ends the flow. */
 export function setCodeRequest(
-  request: Omit<CodeRequest, 'sentTime'> | null,
+  target: CodeTarget | null,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {services}) => {
-    const sentRequest = request && {
-      ...request,
+    const request = target && {
+      ...target,
       sentTime: services.clock.getTime(),
     };
-    dispatch(codeRequestChanged(sentRequest));
+    dispatch(codeRequestChanged(request));
     // Without the stored copy the flow still works, until the app is killed.
-    await saveCodeRequest(services.keyValueStorage, sentRequest).catch(
+    await saveCodeRequest(services.keyValueStorage, request).catch(
       () => undefined,
     );
   };
 }
 
+/** Resolves to the registration's id. */
 export function registerAccount(
   body: Schemas['RegisterInput'],
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<string>> {
   return async (dispatch, _getState, {services}) => {
     const sendRequest = createHttpClient(services);
     const {registrationId} = await sendRequest('post', '/auth/register', {
       body,
     });
     await dispatch(setCodeRequest({email: body.email, registrationId}));
+    return registrationId;
   };
 }
 
@@ -51,7 +53,7 @@ export function verifyRegistration(
 export function requestCode({
   email,
   registrationId,
-}: Omit<CodeRequest, 'sentTime'>): AppThunk<Promise<void>> {
+}: CodeTarget): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {services}) => {
     const sendRequest = createHttpClient(services);
     await (registrationId

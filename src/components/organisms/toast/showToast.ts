@@ -34,3 +34,7 @@ export function showToast(message: string): void {
 export function showUndoToast(message: string, onUndo: () => void): void {
   presentToast({message, onUndo}, UNDO_TIMEOUT_MS);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {useController, type Path} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {TextField, type TextFieldProps} from '@components/molecules/TextField';
+import {PASSWORD_LENGTH} from '@domain/limits';
+import type {AccountForm, TextValues} from './useAccountForm';
+
+/** The keyboard, and the hints that password managers read. */
+const INPUT_PROPS_BY_TYPE = {
+  email: {
+    autoCapitalize: 'none',
+    autoComplete: 'email',
+    autoCorrect: false,
+    inputMode: 'email',
+    textContentType: 'username',
+  },
+  password: {isPassword: true, autoComplete: 'current-password'},
+  newPassword: {
+    isPassword: true,
+    autoComplete: 'new-password',
+    passwordRules: `minlength: ${PASSWORD_LENGTH.min};`,
+  },
+  keyword: {
+    autoCapitalize: 'characters',
+    autoComplete: 'off',
+    autoCorrect: false,
+  },
+} satisfies Record<string, Partial<TextFieldProps>>;
+
+interface AccountFieldProps<Values extends TextValues> {
+  form: AccountForm<Values>;
+  name: Path<Values>;
+  type: keyof typeof INPUT_PROPS_BY_TYPE;
+  label: string;
+  hasLengthHint?: boolean;
+  /** The field that the return key focuses. Without it, the key submits the form. */
+  nextName?: Path<Values>;
+}
+
+export function AccountField<Values extends TextValues>({
+  form,
+  name,
+  type,
+  label,
+  hasLengthHint,
+  nextName,
+}: AccountFieldProps<Values>): ReactElement {
+  const {t} = useTranslation('account');
+  const {field, fieldState} = useController({control: form.control, name});
+  const lengthHint = t('fields.passwordHint', {min: PASSWORD_LENGTH.min});
+  return (
+    <TextField
+      {...INPUT_PROPS_BY_TYPE[type]}
+      ref={field.ref}
+      label={label}
+      hint={hasLengthHint ? lengthHint : undefined}
+      error={fieldState.error?.message}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      enterKeyHint={nextName ? 'next' : 'done'}
+      submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={() =>
+        nextName ? form.setFocus(nextName) : form.submit()
+      }
+    />
+  );
+}
