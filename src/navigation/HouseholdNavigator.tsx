@@ -6,6 +6,8 @@ import {CountStockScreen} from '@screens/CountStockScreen/CountStockScreen';
 import {PurchaseFormScreen} from '@screens/PurchaseFormScreen/PurchaseFormScreen';
 import {TransferFormScreen} from '@screens/TransferFormScreen/TransferFormScreen';
 import {DeleteAccountScreen} from '@screens/DeleteAccountScreen/DeleteAccountScreen';
+import {OutlookScreen} from '@screens/OutlookScreen/OutlookScreen';
+import {ReminderScheduler} from './ReminderScheduler';
 import type {HouseholdParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -13,24 +15,31 @@ const Stack = createNativeStackNavigator<HouseholdParamList>();
 
 export function HouseholdNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+    <>
+      <ReminderScheduler />
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
 
-      {/* Stock and entries */}
-      <Stack.Screen name="PurchaseForm" component={PurchaseFormScreen} />
-      <Stack.Screen name="ConsumptionForm" component={ConsumptionFormScreen} />
-      <Stack.Screen name="TransferForm" component={TransferFormScreen} />
-      <Stack.Screen name="AdjustmentForm" component={AdjustmentFormScreen} />
-      <Stack.Screen name="CountStock" component={CountStockScreen} />
+        {/* Stock and entries */}
+        <Stack.Screen name="PurchaseForm" component={PurchaseFormScreen} />
+        <Stack.Screen
+          name="ConsumptionForm"
+          component={ConsumptionFormScreen}
+        />
+        <Stack.Screen name="TransferForm" component={TransferFormScreen} />
+        <Stack.Screen name="AdjustmentForm" component={AdjustmentFormScreen} />
+        <Stack.Screen name="CountStock" component={CountStockScreen} />
 
-      {/* Statistics */}
+        {/* Statistics */}
+        <Stack.Screen name="Outlook" component={OutlookScreen} />
 
-      {/* Settings */}
+        {/* Settings */}
 
-      {/* Export and import */}
+        {/* Export and import */}
 
-      {/* Account */}
-      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-    </Stack.Navigator>
+        {/* Account */}
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      </Stack.Navigator>
+    </>
   );
 }

@@ -1,14 +1,17 @@
 import {calculateForecast} from '@domain/forecast/forecast';
 import {calculateOrder} from '@domain/forecast/order';
+import {getEarliestRunOutDay, type Shortage} from '@domain/forecast/reminder';
 import {createSelector} from '@reduxjs/toolkit';
 import {
   selectConsumptions,
   selectDefaultBagType,
   selectLatestPricedPurchase,
+  selectCurrentPeriod,
   selectProfile,
+  selectPurchases,
   selectToday,
 } from './householdSelectors';
-import {selectStock} from './stockSelectors';
+import {selectRunOut, selectStock} from './stockSelectors';
 
 export const selectForecast = createSelector(
   [selectConsumptions, selectStock, selectProfile, selectToday],
@@ -27,4 +30,15 @@ export const selectOrder = createSelector(
     forecast &&
     bagType &&
     calculateOrder(forecast, stock.grams, bagType, latestPurchase),
+);
+
+export const selectShortage = createSelector(
+  [selectRunOut, selectForecast, selectCurrentPeriod, selectPurchases],
+  (runOut, forecast, {seasonYear}, purchases): Shortage | null => {
+    const runOutDay = getEarliestRunOutDay(runOut, forecast);
+    const latestPurchaseId = purchases.at(-1)?.id ?? null;
+    return runOutDay === null
+      ? null
+      : {runOutDay, seasonYear, latestPurchaseId};
+  },
 );

@@ -1,6 +1,7 @@
 import {getFailureCode} from '@api/ApiFailure';
 import type {Schemas} from '@api/apiTypes';
 import {convertProfile} from '@api/recordApi';
+import {REMINDER_ID} from '@domain/forecast/reminder';
 import type {Household} from '@domain/household';
 import type {HouseholdStorage} from '@storage/householdStorage';
 import type {LocalSettings} from '@storage/localSettings';
@@ -123,6 +124,7 @@ export function endSession(
         saveSession(services.keyValueStorage, null),
       ),
       services.tokenStore.clear(),
+      services.notifications.cancel(REMINDER_ID),
       services.files.removeTemporaryFiles(),
     ]);
     const email = notice === 'expired' ? household.profile?.email : undefined;

@@ -8,6 +8,8 @@ export interface Order {
   bags: number;
   mildWinterBags: number;
   coldWinterBags: number;
+  /** What a usual winter leaves over. */
+  surplusBags: number;
   /** Of `bags` at the latest price. Null without a purchase. */
   costCents: number | null;
 }
@@ -30,6 +32,10 @@ export function calculateOrder(
     bags,
     mildWinterBags: countMissingBags(1 - spread),
     coldWinterBags: countMissingBags(1 + spread),
+    surplusBags: Math.max(
+      0,
+      Math.floor((stockGrams - remainingDemandGrams) / bagGrams),
+    ),
     costCents: latestPurchase && getCostCents(bags * bagGrams, latestPurchase),
   };
 }

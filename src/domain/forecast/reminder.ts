@@ -2,6 +2,7 @@ import {getLocalDate, getLocalDay, type Day} from '../calendar';
 import type {RunOut} from '../runOut';
 import type {Forecast} from './forecast';
 
+export const REMINDER_ID = 'low-stock';
 export const REMINDER_LEAD_DAYS = [7, 14, 30] as const;
 export type ReminderLeadDays = (typeof REMINDER_LEAD_DAYS)[number];
 
