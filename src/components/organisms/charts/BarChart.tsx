@@ -9,7 +9,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {createAxisScale} from './axisScale';
+import {createAxisScale} from '@domain/axisScale';
 import {ChartFrame, type ChartSlots} from './ChartFrame';
 import {getMarkProps, MARKS_STYLE} from './giftedChartProps';
 import {PLOT_HEIGHT} from './plot';

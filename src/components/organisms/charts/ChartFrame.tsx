@@ -4,7 +4,7 @@ import {useTheme} from '@theme/useTheme';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Touchable} from '../../atoms/Touchable';
-import type {AxisScale} from './axisScale';
+import type {AxisScale} from '@domain/axisScale';
 import {ChartAxes} from './ChartAxes';
 import {ChartTooltip, type TooltipContent} from './ChartTooltip';
 import {

@@ -2,7 +2,7 @@ import {useTheme} from '@theme/useTheme';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {LineChart as GiftedLineChart} from 'react-native-gifted-charts';
-import {createAxisScale, type AxisScaleOptions} from './axisScale';
+import {createAxisScale, type AxisScaleOptions} from '@domain/axisScale';
 import {ChartFrame, type ChartSlots} from './ChartFrame';
 import {getMarkProps, MARKS_STYLE} from './giftedChartProps';
 import {HollowPoint} from './HollowPoint';

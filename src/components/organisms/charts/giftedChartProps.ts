@@ -1,5 +1,5 @@
 import type {ViewStyle} from 'react-native';
-import type {AxisScale} from './axisScale';
+import type {AxisScale} from '@domain/axisScale';
 import {PLOT_HEIGHT, type Plot} from './plot';
 
 /** The space above the plot in which gifted-charts may draw, so that a point at the maximum is whole. */

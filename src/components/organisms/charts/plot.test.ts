@@ -1,4 +1,4 @@
-import {createAxisScale} from './axisScale';
+import {createAxisScale} from '@domain/axisScale';
 import {CHARACTER_WIDTH, createPlot, layOutLabels, listTapAreas} from './plot';
 
 /** The plot's width on a phone that is 320 points wide. */

@@ -1,4 +1,4 @@
-import type {AxisScale} from './axisScale';
+import type {AxisScale} from '@domain/axisScale';
 
 export const PLOT_HEIGHT = 140;
 /** Chart text grows less than other text, because the plot does not grow with it. */

@@ -1,6 +1,6 @@
 import {Text} from '@components/atoms/Text';
 import {Notice} from '@components/molecules/Notice';
-import {createAxisScale} from '@components/organisms/charts/axisScale';
+import {createAxisScale} from '@domain/axisScale';
 import {ChartCard} from '@components/organisms/charts/ChartCard';
 import {ChartFrame} from '@components/organisms/charts/ChartFrame';
 import {ChartLegend} from '@components/organisms/charts/ChartLegend';
