@@ -1,5 +1,4 @@
 import {OpenAPIHono} from '@hono/zod-openapi';
-import {bodyLimit} from 'hono/body-limit';
 import {cors} from 'hono/cors';
 import {requestId} from 'hono/request-id';
 import {secureHeaders} from 'hono/secure-headers';
@@ -9,12 +8,11 @@ import {addHealthHandlers} from './health/handlers.js';
 import type {App, AppEnv} from './http/context.js';
 import {handleError, toValidationError} from './http/errorHandling.js';
 import {ApiError} from './http/errors.js';
+import {limitBodySize} from './http/limitBodySize.js';
 import {logRequests} from './http/logRequests.js';
 import {addProfileHandlers} from './profile/handlers.js';
 import {addRecordHandlers} from './records/handlers.js';
 import {addSyncHandlers} from './sync/handlers.js';
-
-const MAX_BODY_BYTES = 16 * 1024;
 
 function addMiddleware(app: App, {config, logger}: Dependencies): void {
   app.use(requestId());
@@ -33,16 +31,7 @@ function addMiddleware(app: App, {config, logger}: Dependencies): void {
       }),
     );
   }
-  app.use(
-    bodyLimit({
-      maxSize: MAX_BODY_BYTES,
-      onError: () => {
-        throw new ApiError('payload_too_large', {
-          fields: {body: `At most ${MAX_BODY_BYTES} bytes`},
-        });
-      },
-    }),
-  );
+  app.use(limitBodySize);
 }
 
 export function createApp(dependencies: Dependencies): App {

@@ -38,7 +38,25 @@ export function createDatabase(config: Config, logger: Logger): Database {
   return drizzle(pool);
 }
 
-/** Owns the connection, which Drizzle leaks from a pool when BEGIN fails. */
+/** Calls `create` once for each key, such as a connection. */
+export function memoize<Key extends object, Value>(
+  create: (key: Key) => Value,
+): (key: Key) => Value {
+  const values = new WeakMap<Key, Value>();
+  return key => {
+    const value = values.get(key) ?? create(key);
+    values.set(key, value);
+    return value;
+  };
+}
+
+const getConnection = memoize((client: pg.PoolClient) => drizzle(client));
+
+/**
+ * Owns the connection, which Drizzle leaks from a pool when BEGIN fails.
+ * `callback` receives the same object whenever it gets the same connection,
+ * so it can memoize prepared statements on it.
+ */
 export async function runTransaction<Result>(
   database: Database,
   callback: (transaction: Queryable) => Promise<Result>,
@@ -49,7 +67,8 @@ export async function runTransaction<Result>(
   });
   let isBroken = false;
   try {
-    return await drizzle(client).transaction(callback, options);
+    const connection = getConnection(client);
+    return await connection.transaction(() => callback(connection), options);
   } catch (error) {
     isBroken = isDatabaseOutage(error);
     throw error;

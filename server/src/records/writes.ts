@@ -2,8 +2,8 @@ import {isForeignKeyViolation} from '../database/client.js';
 import {ApiError} from '../http/errors.js';
 import {takeChangeStamp, type AccountWrite} from '../sync/changeStamps.js';
 import {
-  findRecord,
-  findTombstone,
+  findMissingReferences,
+  findVersion,
   incrementRecordCount,
   removeRecord,
   removeTombstone,
@@ -22,11 +22,10 @@ export async function putRecord(
   input: RecordInput,
   maxRecordCount: number,
 ): Promise<ApiRecord | Deletion> {
-  const record = await findRecord(write, key);
+  const {record, tombstone} = await findVersion(write, key);
   if (record && record.updatedAt >= input.updatedAt) {
     return record;
   }
-  const tombstone = record ? undefined : await findTombstone(write, key);
   if (tombstone && tombstone.updatedAt >= input.updatedAt) {
     if (key.entity.isReferenced && !tombstone.fields) {
       // The deletion came first; this phone's entries may need to restore it.
@@ -40,13 +39,18 @@ export async function putRecord(
   } else if (!record) {
     await reserveRecord(write, maxRecordCount);
   }
+  const missingReferences = key.entity.isReferenced
+    ? []
+    : await findMissingReferences(write, key.entity, input);
+  // Each restored record uses up a stamp, so the entry takes a later one.
   let entryWrite = write;
-  for (const [field, entity] of Object.entries(key.entity.references)) {
-    const reference = {entity, id: String(input[field])};
-    if (!(await findRecord(write, reference))) {
-      await restoreReference(entryWrite, reference, field);
-      entryWrite = await takeChangeStamp(write.transaction, write.userId);
-    }
+  for (const [field, entity] of missingReferences) {
+    await restoreReference(
+      entryWrite,
+      {entity, id: String(input[field])},
+      field,
+    );
+    entryWrite = await takeChangeStamp(write.transaction, write.userId);
   }
   return saveRecord(entryWrite, key, input);
 }
@@ -57,11 +61,10 @@ export async function deleteRecord(
   updatedAt: string,
   maxRecordCount: number,
 ): Promise<ApiRecord | Deletion> {
-  const record = await findRecord(write, key);
+  const {record, tombstone} = await findVersion(write, key);
   if (record && record.updatedAt >= updatedAt) {
     return record;
   }
-  const tombstone = record ? undefined : await findTombstone(write, key);
   if (tombstone && tombstone.updatedAt >= updatedAt) {
     return toDeletion(key, tombstone.updatedAt);
   }
@@ -101,7 +104,7 @@ async function restoreReference(
   key: RecordKey,
   field: string,
 ): Promise<void> {
-  const tombstone = await findTombstone(write, key);
+  const {tombstone} = await findVersion(write, key);
   if (!tombstone?.fields) {
     const fields = {[field]: `Not one of the account's ${key.entity.name}`};
     throw new ApiError('unknown_reference', {fields});

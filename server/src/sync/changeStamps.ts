@@ -1,5 +1,6 @@
 import {eq, sql} from 'drizzle-orm';
 import {
+  memoize,
   runTransaction,
   type Database,
   type Queryable,
@@ -15,6 +16,19 @@ export interface AccountWrite {
   changeStamp: number;
 }
 
+const CLOCK_MICROSECONDS = sql`(extract(epoch from clock_timestamp()) * 1000000)::bigint`;
+
+const prepareStampUpdate = memoize((connection: Queryable) =>
+  connection
+    .update(users)
+    .set({
+      lastChangeStamp: sql`greatest(${users.lastChangeStamp} + 1, ${CLOCK_MICROSECONDS})`,
+    })
+    .where(eq(users.id, sql.placeholder('userId')))
+    .returning({changeStamp: users.lastChangeStamp})
+    .prepare('take_change_stamp'),
+);
+
 /**
  * Locks the user's row. Stamps therefore become visible in ascending order,
  * and a reader's cursor cannot pass a write that has yet to commit.
@@ -23,14 +37,7 @@ export async function takeChangeStamp(
   transaction: Queryable,
   userId: string,
 ): Promise<AccountWrite> {
-  const clockMicroseconds = sql`(extract(epoch from clock_timestamp()) * 1000000)::bigint`;
-  const [row] = await transaction
-    .update(users)
-    .set({
-      lastChangeStamp: sql`greatest(${users.lastChangeStamp} + 1, ${clockMicroseconds})`,
-    })
-    .where(eq(users.id, userId))
-    .returning({changeStamp: users.lastChangeStamp});
+  const [row] = await prepareStampUpdate(transaction).execute({userId});
   if (!row) {
     throw new ApiError('unauthorized');
   }
