@@ -12,7 +12,7 @@ export interface Mailbox {
   stop(): Promise<void>;
 }
 
-/** Starts an SMTP listener on loopback. */
+/** Starts an SMTP listener on loopback. It rejects `.invalid` domains. */
 export async function startMailbox(): Promise<Mailbox> {
   const unreadMessages = new Map<string, ParsedMail[]>();
   const arrivals = new EventEmitter();
@@ -20,6 +20,11 @@ export async function startMailbox(): Promise<Mailbox> {
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({address}, _session, callback): void {
+      callback(
+        address.endsWith('.invalid') ? new Error('No such domain') : null,
+      );
+    },
     onData(stream, session, callback): void {
       simpleParser(stream).then(message => {
         for (const {address} of session.envelope.rcptTo) {

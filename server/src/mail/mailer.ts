@@ -14,6 +14,15 @@ export interface Mailer {
   sendInBackground(recipient: string, message: Message): void;
 }
 
+/** SMTP reply codes from 500 are permanent, so a retry would not help. */
+function isRecipientRejection(error: unknown): boolean {
+  const {command, responseCode = 0} = error as {
+    command?: string;
+    responseCode?: number;
+  };
+  return command === 'RCPT TO' && responseCode >= 500;
+}
+
 export function createMailer(config: Config, logger: Logger): Mailer {
   const transport = createTransport({
     url: config.SMTP_URL,
@@ -30,6 +39,12 @@ export function createMailer(config: Config, logger: Logger): Mailer {
         ...message,
       });
     } catch (cause) {
+      if (isRecipientRejection(cause)) {
+        // A misconfigured relay rejects recipients too, so the operator sees it.
+        logger.warn({error: summarizeError(cause)}, 'mail recipient rejected');
+        const fields = {email: 'The mail server rejected this address'};
+        throw new ApiError('validation_failed', {fields, cause});
+      }
       throw new ApiError('service_unavailable', {cause});
     }
   }

@@ -32,3 +32,13 @@ test('the reset mail is in the language of the profile', async () => {
     'Setze dein Pelletry-Passwort zurück',
   );
 });
+
+test('an address that the mail server rejects is a field error', async () => {
+  const {status, body} = await server.api.post('/auth/register', {
+    email: 'anna@example.invalid',
+    password: PASSWORD,
+  });
+
+  expect(status).toBe(400);
+  expect(body.fields).toHaveProperty('email');
+});
