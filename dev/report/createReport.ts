@@ -49,10 +49,6 @@ function ignoreProgress(): void {}
 
 function describeQuestion(question: Question): string {
   switch (question.topic) {
-    case 'dateColumn':
-      return 'No column of dates was found. Pass --column NUMBER=date.';
-    case 'quantityColumn':
-      return 'No column of bags was found. Pass --column NUMBER=bags.';
     case 'dateOrder':
       return `The date "${question.example}" is ambiguous. Pass --date-order dayFirst or monthFirst.`;
     case 'decimalSign':
@@ -84,10 +80,15 @@ function getSettings(sheet: Sheet, options: ReportOptions): ImportSettings {
     }
     mapping = setColumnRole(mapping, index, role);
   }
-  const {settings, question} = resolveSettings(sheet, {
+  const {settings, missingColumn, question} = resolveSettings(sheet, {
     ...options.answers,
     mapping,
   });
+  if (missingColumn) {
+    throw new SetupError(
+      `No ${missingColumn} column was found. Pass --column NUMBER=${missingColumn}.`,
+    );
+  }
   if (question) {
     throw new SetupError(describeQuestion(question));
   }

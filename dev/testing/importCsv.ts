@@ -52,9 +52,11 @@ export async function planCsv(
   }: PlanOptions = {},
 ): Promise<ImportPlan> {
   const sheet = await readCsv(content);
-  const {settings, question} = resolveSettings(sheet, choices);
-  if (question) {
-    throw new Error(`Unanswered question: ${JSON.stringify(question)}`);
+  const {settings, missingColumn, question} = resolveSettings(sheet, choices);
+  if (missingColumn ?? question) {
+    throw new Error(
+      `Unanswered question: ${JSON.stringify(missingColumn ?? question)}`,
+    );
   }
   const formatter = createFormatter({
     language: 'en',

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {AdjustmentFormScreen} from '@screens/AdjustmentFormScreen/AdjustmentFormScreen';
 import {ConsumptionFormScreen} from '@screens/ConsumptionFormScreen/ConsumptionFormScreen';
 import {CountStockScreen} from '@screens/CountStockScreen/CountStockScreen';
+import {ImportScreen} from '@screens/ImportScreen/ImportScreen';
 import {PurchaseFormScreen} from '@screens/PurchaseFormScreen/PurchaseFormScreen';
 import {TransferFormScreen} from '@screens/TransferFormScreen/TransferFormScreen';
 import {DeleteAccountScreen} from '@screens/DeleteAccountScreen/DeleteAccountScreen';
@@ -36,6 +37,7 @@ export function HouseholdNavigator(): ReactElement {
         {/* Settings */}
 
         {/* Export and import */}
+        <Stack.Screen name="Import" component={ImportScreen} />
 
         {/* Account */}
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -26,6 +26,7 @@ export type HouseholdParamList = {
   // Settings
 
   // Export and import
+  Import: undefined;
   Export: undefined;
 
   // Account

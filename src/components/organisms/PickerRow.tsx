@@ -5,11 +5,12 @@ import {OptionSheet, type SingleChoice} from './OptionSheet';
 import {useOverlay} from './useOverlay';
 
 type PickerRowProps<Value> = SingleChoice<Value> &
-  Pick<ListRowProps, 'label' | 'icon' | 'error'>;
+  Pick<ListRowProps, 'label' | 'description' | 'icon' | 'error'>;
 
 /** A list row that shows the selected option and opens the others in a sheet. */
 export function PickerRow<Value>({
   label,
+  description,
   icon,
   error,
   ...choice
@@ -22,6 +23,7 @@ export function PickerRow<Value>({
     <>
       <ListRow
         label={label}
+        description={description}
         icon={icon}
         error={error}
         value={selectedOption?.label}

@@ -91,8 +91,8 @@ describe('without a type column', () => {
 });
 
 it.each([
-  ['dateColumn', 'A,bags\nx,2'],
-  ['quantityColumn', 'date,B\n2026-11-20,2'],
-])('asks for the %s', async (topic, text) => {
-  expect((await resolveCsv(text)).question).toEqual({topic});
+  ['date', 'A,bags\nx,2'],
+  ['bags', 'date,B\n2026-11-20,2'],
+])('reports that the %s column is missing', async (role, text) => {
+  expect((await resolveCsv(text)).missingColumn).toBe(role);
 });

@@ -15,12 +15,12 @@ import {
 
 /** What the file leaves open. `example` is a cell that has two readings. */
 export type Question =
-  | {topic: 'dateColumn' | 'quantityColumn' | 'kindRule'}
-  | {topic: 'dateOrder' | 'decimalSign'; example: string};
+  {topic: 'kindRule'} | {topic: 'dateOrder' | 'decimalSign'; example: string};
 
 export interface ResolvedSettings {
   settings: ImportSettings;
-  /** Rows can be read once this is null. */
+  /** Rows can be read once this and `question` are null. */
+  missingColumn: 'date' | 'bags' | null;
   question: Question | null;
   /** The questions that the file raises, answered or not, so that an answer can be changed. */
   ambiguities: Question[];
@@ -129,9 +129,11 @@ function hasAnyRole(mapping: ColumnMapping, roles: ColumnRole[]): boolean {
   return roles.some(role => mapping[role] !== undefined);
 }
 
-function findColumnQuestion(mapping: ColumnMapping): Question | null {
+export function findMissingColumn(
+  mapping: ColumnMapping,
+): ResolvedSettings['missingColumn'] {
   if (mapping.date === undefined) {
-    return {topic: 'dateColumn'};
+    return 'date';
   }
   return hasAnyRole(mapping, [
     'bags',
@@ -140,7 +142,7 @@ function findColumnQuestion(mapping: ColumnMapping): Question | null {
     'totalWeight',
   ])
     ? null
-    : {topic: 'quantityColumn'};
+    : 'bags';
 }
 
 /** Completes the user's `choices` with what the sheet itself shows. */
@@ -166,7 +168,7 @@ export function resolveSettings(
       : undefined,
   };
 
-  const ambiguities: (Question & {topic: keyof ImportSettings})[] = [];
+  const ambiguities: Question[] = [];
   if (dateOrder.example) {
     ambiguities.push({topic: 'dateOrder', example: dateOrder.example});
   }
@@ -177,8 +179,11 @@ export function resolveSettings(
     ambiguities.push({topic: 'kindRule'});
   }
   const question =
-    findColumnQuestion(mapping) ??
-    ambiguities.find(({topic}) => settings[topic] === undefined) ??
-    null;
-  return {settings, question, ambiguities};
+    ambiguities.find(({topic}) => settings[topic] === undefined) ?? null;
+  return {
+    settings,
+    missingColumn: findMissingColumn(mapping),
+    question,
+    ambiguities,
+  };
 }

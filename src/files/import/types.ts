@@ -62,5 +62,5 @@ export interface ImportSettings {
   bagTypeId?: string;
 }
 
-/** Receives the completed fraction, from 0 to 1. Throwing cancels the work. */
+/** Receives the completed fraction, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
