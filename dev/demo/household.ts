@@ -27,7 +27,8 @@ type Winter = (typeof WINTERS)[number];
 
 const SUMMER_ORDER_BAGS = 66;
 const WINTER_ORDER_BAGS = 36;
-const REORDER_LEVEL_BAGS = 12;
+const SPRING_ORDER_BAGS = 12;
+const REORDER_LEVEL_BAGS = 10;
 const TRANSFER_BAGS = 8;
 
 /** Peaks in mid-January, with cold and mild spells of one to three weeks. */
@@ -87,7 +88,9 @@ function logWinter(log: DemoLog, seasonYear: number, winter: Winter): void {
     if (log.garageBags < REORDER_LEVEL_BAGS) {
       const bagPrice = winter.winterBagPrice - Math.abs(day - peakDay) / 200;
       const roundedPrice = Math.round(bagPrice * 20) / 20;
-      log.buyBags(day, WINTER_ORDER_BAGS, roundedPrice, 'Garden centre');
+      const orderBags =
+        day > peakDay + 40 ? SPRING_ORDER_BAGS : WINTER_ORDER_BAGS;
+      log.buyBags(day, orderBags, roundedPrice, 'Garden centre');
     }
     unloggedBags += getDemandBags(day, peakDay, winter.severity);
     const bags = Math.floor(unloggedBags);

@@ -34,7 +34,9 @@ const SMALL_BAG = buildBagType({
 
 async function openOutlook({page, t}: SceneContext): Promise<void> {
   await page.getByRole('button', {name: t('forecast:title')}).click();
-  await page.getByRole('heading', {name: t('forecast:title')}).waitFor();
+  await page
+    .getByRole('heading', {name: t('forecast:title'), exact: true})
+    .waitFor();
 }
 
 function openSheet(

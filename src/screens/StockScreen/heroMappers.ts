@@ -1,6 +1,7 @@
 import type {BadgeTone} from '@components/atoms/Badge';
 import type {IconName} from '@components/atoms/Icon';
 import type {Explanation} from '@components/organisms/ExplanationSheet';
+import type {Day} from '@domain/calendar';
 import {getGramsPerDay} from '@domain/dailyRate';
 import type {Pace, RunOut, Urgency} from '@domain/runOut';
 import type {Formatter} from '@i18n/formatter';
@@ -41,6 +42,21 @@ export function mapStatusBadge(
   const days = formatter.formatDayCount(count);
   const label = t('badge.daysLeft', {count, days});
   return {label, ...BADGE_STYLES_BY_URGENCY[runOut.urgency]};
+}
+
+/** Leaves out the year of a day in the same winter, such as February seen from November. */
+export function formatRunOutDay(
+  runOut: RunOut,
+  today: Day,
+  formatter: Formatter,
+): string {
+  if (runOut.status !== 'estimated') {
+    return formatter.formatDay(null, today);
+  }
+  return formatter.formatDay(
+    runOut.day,
+    runOut.outlastsSeason ? today : runOut.day,
+  );
 }
 
 export function mapRunOutExplanation(

@@ -41,10 +41,10 @@ export function LocationCard({stock}: {stock: LocationStock}): ReactElement {
           </Text>
         ) : (
           <Text variant="figure">
-            {formatter.formatNumber(bags)}
-            <Text
-              variant="label"
-              style={styles.unit}>{` ${formatter.formatBagUnit(bags)}`}</Text>
+            {formatter.formatNumber(bags)}{' '}
+            <Text variant="label" style={styles.unit}>
+              {formatter.formatBagUnit(bags)}
+            </Text>
           </Text>
         )}
         <Text variant="caption" color="secondaryText">

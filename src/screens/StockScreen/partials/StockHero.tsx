@@ -7,7 +7,11 @@ import {getGramsPerDay} from '@domain/dailyRate';
 import {useFormatter} from '@i18n/FormatterContext';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {mapRunOutExplanation, mapStatusBadge} from '../heroMappers';
+import {
+  formatRunOutDay,
+  mapRunOutExplanation,
+  mapStatusBadge,
+} from '../heroMappers';
 import type {StockOverview} from '../selectors';
 
 export function StockHero({overview}: {overview: StockOverview}): ReactElement {
@@ -30,7 +34,6 @@ export function StockHero({overview}: {overview: StockOverview}): ReactElement {
         {label: t('hero.seasonStarts'), value: seasonStart},
       ];
     }
-    const runOutDay = runOut.status === 'estimated' ? runOut.day : null;
     return [
       weightFigure,
       {
@@ -39,7 +42,7 @@ export function StockHero({overview}: {overview: StockOverview}): ReactElement {
       },
       {
         label: t('hero.runsOut'),
-        value: formatter.formatDay(runOutDay, today),
+        value: formatRunOutDay(runOut, today, formatter),
         onPress: explanation ? sheet.open : undefined,
       },
     ];
