@@ -44,16 +44,13 @@ function compareEntries(first: Entry, second: Entry): number {
   );
 }
 
-/** Returns the first index whose entry does not satisfy `isBefore`, by binary search. */
-function findBoundaryIndex(
-  entries: readonly Entry[],
-  isBefore: (entry: Entry) => boolean,
-): number {
+/** Returns the index of the first entry on or after `day`, by binary search. */
+function findFirstIndexFrom(entries: readonly Entry[], day: Day): number {
   let lowIndex = 0;
   let highIndex = entries.length;
   while (lowIndex < highIndex) {
     const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (isBefore(entries[middleIndex] as Entry)) {
+    if ((entries[middleIndex] as Entry).day < day) {
       lowIndex = middleIndex + 1;
     } else {
       highIndex = middleIndex;
@@ -68,9 +65,10 @@ export function mergeEntries(
   newEntries: readonly Entry[],
 ): Entry[] {
   // Hermes sorts an already sorted array no faster, so only new entries are sorted.
-  const merged: Entry[] = [];
-  let index = 0;
-  for (const newEntry of [...newEntries].sort(compareEntries)) {
+  const sortedNewEntries = [...newEntries].sort(compareEntries);
+  let index = findFirstIndexFrom(entries, sortedNewEntries[0]?.day ?? Infinity);
+  const merged = entries.slice(0, index);
+  for (const newEntry of sortedNewEntries) {
     let entry = entries[index];
     while (entry && compareEntries(entry, newEntry) < 0) {
       merged.push(entry);
@@ -79,10 +77,6 @@ export function mergeEntries(
     merged.push(newEntry);
   }
   return merged.concat(entries.slice(index));
-}
-
-function findFirstIndexFrom(entries: readonly Entry[], day: Day): number {
-  return findBoundaryIndex(entries, entry => entry.day < day);
 }
 
 export function sliceEntries<Item extends Entry>(
