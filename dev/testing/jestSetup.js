@@ -9,3 +9,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// pdf2json reads the user agent wherever `window` exists, and the preset defines `window`.
+global.navigator ??= {userAgent: ''};

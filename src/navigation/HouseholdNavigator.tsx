@@ -4,6 +4,7 @@ import {AdjustmentFormScreen} from '@screens/AdjustmentFormScreen/AdjustmentForm
 import {ConsumptionFormScreen} from '@screens/ConsumptionFormScreen/ConsumptionFormScreen';
 import {CountStockScreen} from '@screens/CountStockScreen/CountStockScreen';
 import {ImportScreen} from '@screens/ImportScreen/ImportScreen';
+import {ExportScreen} from '@screens/ExportScreen/ExportScreen';
 import {PurchaseFormScreen} from '@screens/PurchaseFormScreen/PurchaseFormScreen';
 import {TransferFormScreen} from '@screens/TransferFormScreen/TransferFormScreen';
 import {DeleteAccountScreen} from '@screens/DeleteAccountScreen/DeleteAccountScreen';
@@ -38,6 +39,7 @@ export function HouseholdNavigator(): ReactElement {
 
         {/* Export and import */}
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
 
         {/* Account */}
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

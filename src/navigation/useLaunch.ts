@@ -12,7 +12,7 @@ interface Launch {
 
 /** Opens the stored session, if there is one, hides the splash screen, and syncs on each resume. */
 export function useLaunch(): Launch {
-  const {splashScreen} = useServices();
+  const {files, splashScreen} = useServices();
   const dispatch = useAppDispatch();
   const [hasLaunched, setHasLaunched] = useState(false);
 
@@ -33,6 +33,11 @@ export function useLaunch(): Launch {
       void dispatch(stopSync());
     };
   }, [dispatch, launch]);
+
+  useEffect(() => {
+    // Removes the last run's export. After a failure, the next export or launch does.
+    files.removeTemporaryFiles().catch(() => undefined);
+  }, [files]);
 
   useEffect(() => {
     if (hasLaunched) {

@@ -1,11 +1,7 @@
+import {yieldToInterface} from '../yieldToInterface';
 import type {ProgressListener} from './types';
 
 const DEFAULT_BATCH_SIZE = 1000;
-
-/** Lets the interface draw and handle taps. */
-export function yieldToInterface(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
 
 export async function forEachBatch<Item>(
   items: readonly Item[],

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import {yieldToInterface} from './batches';
+import {yieldToInterface} from '../yieldToInterface';
 import {FileError} from './errors';
 import type {ProgressListener, SheetRow} from './types';
 
