@@ -2,6 +2,7 @@ import {listLocationIds} from './entries';
 import type {BagType, CatalogItem, Entry, Purchase} from './records';
 import {getStockQuantity, type Quantity, type Stock} from './stock';
 import {normalizeText} from './text';
+import {toGrams} from './units';
 
 export type CatalogKind = CatalogItem['kind'];
 
@@ -72,5 +73,19 @@ export function getItemStock(item: CatalogItem, stock: Stock): Quantity {
   return getStockQuantity(
     stock,
     item.kind === 'bagType' ? {bagTypeId: item.id} : {locationId: item.id},
+  );
+}
+
+/** Bags in stock would be burned at `weightKg` although they were bought at another, so 0 bags would not weigh 0 kg. */
+export function conflictsWithStock(
+  bagType: BagType,
+  weightKg: number,
+  stock: Stock,
+): boolean {
+  const {bags, grams} = getItemStock(bagType, stock);
+  return (
+    weightKg !== bagType.weightKg &&
+    bags > 0 &&
+    grams !== bags * toGrams(weightKg)
   );
 }

@@ -1,8 +1,8 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {NavigatorTabBar} from '@components/organisms/NavigatorTabBar';
 import {HistoryScreen} from '@screens/HistoryScreen/HistoryScreen';
+import {SettingsScreen} from '@screens/SettingsScreen/SettingsScreen';
 import {StatisticsScreen} from '@screens/StatisticsScreen/StatisticsScreen';
 import {StockScreen} from '@screens/StockScreen/StockScreen';
 import type {TabParamList} from './routes';
@@ -17,7 +17,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Stock" component={StockScreen} />
       <Tab.Screen name="Statistics" component={StatisticsScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="Settings" component={View} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

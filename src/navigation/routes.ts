@@ -1,4 +1,5 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {CatalogKind} from '@domain/catalog';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 export type TabParamList = {
@@ -24,6 +25,13 @@ export type HouseholdParamList = {
   Outlook: undefined;
 
   // Settings
+  Catalog: {kind: CatalogKind};
+  BagTypeForm: {itemId?: string} | undefined;
+  LocationForm: {itemId?: string} | undefined;
+  Season: undefined;
+  Budget: undefined;
+  Currency: undefined;
+  Privacy: undefined;
 
   // Export and import
   Import: undefined;

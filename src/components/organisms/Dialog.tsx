@@ -16,9 +16,11 @@ interface DialogProps extends OverlayControls {
   cancelLabel?: string;
   /** Does not close the dialog. */
   onConfirm: () => void;
+  /** A second choice, between the two buttons. */
+  alternative?: {label: string; onPress: () => void};
   isDanger?: boolean;
   isBusy?: boolean;
-  /** A notice, field or further button above the two buttons. */
+  /** A notice or field above the buttons. */
   children?: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function Dialog({
   confirmLabel,
   cancelLabel,
   onConfirm,
+  alternative,
   isDanger,
   isBusy,
   children,
@@ -60,6 +63,7 @@ export function Dialog({
             onPress={onConfirm}
             style={styles.confirmButton}
           />
+          {alternative && <Button {...alternative} variant="secondary" />}
           <Button
             label={cancelLabel ?? t('actions.cancel')}
             variant="secondary"
