@@ -1,4 +1,4 @@
-import {yieldToInterface} from '@files/import/batches';
+import {yieldToInterface} from '@files/yieldToInterface';
 import type {ProgressListener} from '@files/import/types';
 import {useRef, useState} from 'react';
 import type {Progress} from './steps';
