@@ -1,5 +1,6 @@
-import {describe, expect, onTestFinished, test, vi} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createAccount, generateEmail, PASSWORD} from '../test/accounts.js';
+import {beginBlockingTransaction} from '../test/blockingTransaction.js';
 import {putRecord, runConcurrently} from '../test/records.js';
 import {startTcpProxy} from '../test/tcpProxy.js';
 import {
@@ -13,23 +14,13 @@ const server = setUpServer();
 /** Starts a write that waits for the account's lock until `releaseLock`. */
 async function startBlockedWrite(targetServer: TestServer) {
   const {api, profile} = await createAccount(targetServer);
-  const client = await server.database.$client.connect();
-  onTestFinished(() => client.release(true));
-  await client.query('begin');
-  await client.query('select from users where id = $1 for update', [
-    profile.id,
-  ]);
-  const response = putRecord(api, 'locations');
-  await vi.waitUntil(
-    async () => {
-      const {rowCount} = await client.query(
-        'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))',
-      );
-      return rowCount;
-    },
-    {timeout: 20_000},
+  const transaction = await beginBlockingTransaction(
+    server,
+    `select from users where id = '${profile.id}' for update`,
   );
-  return {response, releaseLock: () => client.query('commit')};
+  const response = putRecord(api, 'locations');
+  await transaction.waitUntilBlocking();
+  return {response, releaseLock: () => transaction.commit()};
 }
 
 test('stopping lets a request in progress finish', async () => {

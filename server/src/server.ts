@@ -12,7 +12,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 /** Above the 60 seconds for which load balancers keep an idle connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Finishes the requests in progress, then closes the database pool. */
   stop(): Promise<void>;

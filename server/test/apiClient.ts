@@ -4,7 +4,7 @@ export interface ApiResponse<Body> {
   body: Body;
 }
 
-export interface ErrorBody {
+interface ErrorBody {
   code: string;
   message: string;
   fields?: Record<string, string>;

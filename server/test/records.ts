@@ -6,7 +6,7 @@ import type {ApiClient, ApiResponse} from './apiClient.js';
 // Every account uses the same ids, so any query without a user id misbehaves.
 export const BAG_TYPE_ID = '00000000-0000-4000-8000-000000000001';
 export const LOCATION_ID = '00000000-0000-4000-8000-000000000002';
-export const SECOND_LOCATION_ID = '00000000-0000-4000-8000-000000000003';
+const SECOND_LOCATION_ID = '00000000-0000-4000-8000-000000000003';
 
 export function getTimestamp(secondCount: number): string {
   return new Date(Date.UTC(2025, 0, 15, 8, 0, secondCount)).toISOString();

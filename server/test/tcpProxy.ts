@@ -3,7 +3,7 @@ import {connect, createServer, type AddressInfo, type Socket} from 'node:net';
 import {pipeline} from 'node:stream';
 import {onTestFinished} from 'vitest';
 
-export interface TcpProxy {
+interface TcpProxy {
   /** The target URL, with the proxy's host and port. */
   url: string;
   /** While unavailable, open connections are cut and new ones are closed. */

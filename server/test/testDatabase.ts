@@ -5,7 +5,7 @@ const SERVER_URL =
   process.env.DATABASE_URL ||
   'postgres://postgres:postgres@localhost:5432/pelletry';
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }

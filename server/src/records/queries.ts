@@ -14,7 +14,7 @@ export interface RecordKey {
   id: string;
 }
 
-export interface Tombstone {
+interface Tombstone {
   updatedAt: string;
   fields: RecordInput | null;
 }

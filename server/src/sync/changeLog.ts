@@ -9,7 +9,7 @@ import {
   type RecordLists,
 } from '../records/schemas.js';
 
-export interface ChangeRange {
+interface ChangeRange {
   userId: string;
   afterStamp: number;
 }
@@ -25,7 +25,7 @@ interface DeletionChange {
   deletion: Deletion;
 }
 
-export type Change = RecordChange | DeletionChange;
+type Change = RecordChange | DeletionChange;
 
 function matchRange(table: VersionTable, range: ChangeRange): SQL | undefined {
   return and(

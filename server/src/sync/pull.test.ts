@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {createAccount} from '../../test/accounts.js';
 import type {ApiClient} from '../../test/apiClient.js';
+import {beginBlockingTransaction} from '../../test/blockingTransaction.js';
 import {
   deleteRecord,
   getTimestamp,
@@ -66,6 +67,22 @@ test('a cursor from the future hides nothing', async () => {
   const api = await createClient();
 
   expect(await pullPage(api, '9'.repeat(18))).toEqual(await pullPage(api));
+});
+
+test('a pull sees nothing that commits between its reads of two tables', async () => {
+  const {api, profile} = await createAccount(server);
+  const transaction = await beginBlockingTransaction(
+    server,
+    `lock table tombstones;
+     insert into tombstones (user_id, entity, id, updated_at, change_stamp)
+     values ('${profile.id}', 'purchases', gen_random_uuid(), now(), 2)`,
+  );
+
+  const page = pullPage(api);
+  await transaction.waitUntilBlocking();
+  await transaction.commit();
+
+  expect((await page).deletions).toEqual([]);
 });
 
 test.each(['-1', 'abc', '9'.repeat(19)])('since=%s is refused', async since => {
