@@ -10,7 +10,10 @@ import {TODAY} from '../support/dates';
 import {goOffline} from '../support/phone';
 import type {Scene, SceneContext} from '../support/scene';
 
-const DEMO_RECORDS = buildDemoHousehold(TODAY);
+const DEMO_RECORDS = [
+  ...buildDemoHousehold(TODAY),
+  buildPurchase(TODAY - 30, {bags: 20, totalPrice: 138}),
+];
 const SUPPLIERS = [
   'Valley Timber',
   'Garden centre',
@@ -57,7 +60,9 @@ function createScene(
     async runSteps(context) {
       const {page, t} = context;
       await page.getByRole('tab', {name: t('tabs.statistics')}).click();
-      await page.getByRole('heading', {name: t('tabs.statistics')}).waitFor();
+      await page
+        .getByRole('heading', {name: t('tabs.statistics'), exact: true})
+        .waitFor();
       for (const step of steps) {
         await step(context);
       }
@@ -96,6 +101,7 @@ const tenYears = buildTenYears();
 
 export const scenes: Scene[] = [
   createScene('season', demo),
+  createScene('summer-purchases-only', {records: buildDemoHousehold(TODAY)}),
   createScene('selector', demo, openSelector),
   createScene('off-season', demo, selectPeriod(2)),
   createScene('past-season', demo, selectPeriod(3)),
@@ -119,6 +125,9 @@ export const scenes: Scene[] = [
       weightUnit: 'lb',
       currency: 'USD',
     }),
+  }),
+  createScene('budget-at-risk', {
+    records: buildDemoWithProfile({annualBudget: 730}),
   }),
   createScene('twelve-months', {
     records: [

@@ -132,6 +132,14 @@ describe('periods', () => {
     expect(screen.getByText('Budget 2026–27')).toBeOnTheScreen();
   });
 
+  it('offers the latest season while the period has no consumption', async () => {
+    await openStatistics([buildConsumption('2026-01-05')], '2026-08-01T12:00');
+
+    pressButton('See season 2025–26');
+
+    expect(screen.getByText('Burned in 2025–26')).toBeOnTheScreen();
+  });
+
   it('has one bar a season for all time', async () => {
     await openStatistics([
       buildConsumption('2025-12-05', {bags: 2}),

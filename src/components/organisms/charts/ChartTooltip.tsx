@@ -1,7 +1,7 @@
 import {SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {ChartText} from './ChartText';
 
 export interface TooltipContent {
@@ -44,10 +44,18 @@ export function ChartTooltip({
 
   if (isList) {
     // The list takes the wider side of the slot, and leaves the slot's points visible.
-    const position =
+    const position: ViewStyle =
       x > chartWidth / 2
-        ? {right: chartWidth - x + SPACING.gap}
-        : {left: x + SPACING.gap};
+        ? {
+            left: -SPACING.gap,
+            right: chartWidth - x + SPACING.small,
+            alignItems: 'flex-end',
+          }
+        : {
+            left: x + SPACING.small,
+            right: -SPACING.gap,
+            alignItems: 'flex-start',
+          };
     return (
       <View aria-hidden style={[styles.layer, position]}>
         {bubble}

@@ -36,7 +36,7 @@ export function ConsumptionCard({
           tone="consumption"
           title={t('consumption.emptyTitle')}
           message={t('consumption.emptyMessage')}>
-          {(!period || containsDay(period, today)) && (
+          {period?.kind === 'season' && containsDay(period, today) && (
             <Button
               variant="consumption"
               label={translateStock('addEntry.consumption.label')}

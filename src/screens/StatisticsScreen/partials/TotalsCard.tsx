@@ -8,6 +8,7 @@ import {useTheme} from '@theme/useTheme';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
+  getPreSeasonCents,
   mapBurnedCost,
   mapOverline,
   mapSpendingFigures,
@@ -23,9 +24,10 @@ export function TotalsCard({
   const {colors} = useTheme();
   const wording = useWording();
   const showExplanation = useShowExplanation();
-  const {formatter} = wording;
+  const {t, formatter} = wording;
   const {burned} = statistics.totals;
   const burnedCost = mapBurnedCost(statistics, wording);
+  const preSeasonCents = getPreSeasonCents(statistics);
   return (
     <HeroCard
       testID="totals-card"
@@ -39,6 +41,13 @@ export function TotalsCard({
           onPress: () => showExplanation(explanation),
         }),
       )}>
+      {preSeasonCents > 0 && (
+        <Text variant="caption" color="heroSecondaryText" style={styles.note}>
+          {t('totals.excludesPreSeason', {
+            amount: formatter.formatRoundedMoney(preSeasonCents),
+          })}
+        </Text>
+      )}
       <Touchable
         aria-label={`${burnedCost.label}, ${burnedCost.value}`}
         onPress={() => showExplanation(burnedCost.explanation)}
@@ -58,6 +67,7 @@ export function TotalsCard({
 }
 
 const styles = StyleSheet.create({
+  note: {marginTop: -SPACING.small},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
