@@ -4,6 +4,7 @@ import {
   buildDailyConsumptions,
   buildProfile,
   buildPurchase,
+  STANDARD_BAG,
 } from '@dev/testing/recordBuilders';
 import type {Profile, StoredRecord} from '@domain/records';
 import {TODAY} from '../support/dates';
@@ -12,6 +13,7 @@ import type {Scene, SceneContext} from '../support/scene';
 
 const DEMO_RECORDS = [
   ...buildDemoHousehold(TODAY),
+  STANDARD_BAG,
   buildPurchase(TODAY - 30, {bags: 20, totalPrice: 138}),
 ];
 const SUPPLIERS = [

@@ -1,24 +1,40 @@
 import type {DayRange} from '../calendar';
 import {sliceEntries} from '../entries';
-import type {Consumption, Purchase} from '../records';
+import type {Purchase} from '../records';
 import {getEntryGrams, toCents} from '../units';
 import {sumPurchases, type Ledger, type Spending} from './totals';
 
 type PriceBasis = Omit<Spending, 'bags'>;
 
-function getHoldingKey(entry: Purchase | Consumption): string {
-  return `${entry.locationId} ${entry.bagTypeId}`;
+/** The purchases of one bag type so far, in total and at each location. */
+interface BagTypeBasis extends PriceBasis {
+  byLocationId: Map<string, PriceBasis>;
 }
 
 function addPurchase(
-  basesByKey: Map<string, PriceBasis>,
-  key: string,
+  basis: PriceBasis | undefined,
+  purchase: Purchase,
+): PriceBasis {
+  return {
+    cents: (basis?.cents ?? 0) + toCents(purchase.totalPrice),
+    grams: (basis?.grams ?? 0) + getEntryGrams(purchase),
+  };
+}
+
+function recordPurchase(
+  basesByBagTypeId: Map<string, BagTypeBasis>,
   purchase: Purchase,
 ): void {
-  const {cents, grams} = basesByKey.get(key) ?? {cents: 0, grams: 0};
-  basesByKey.set(key, {
-    cents: cents + toCents(purchase.totalPrice),
-    grams: grams + getEntryGrams(purchase),
+  const {bagTypeId, locationId} = purchase;
+  const basis = basesByBagTypeId.get(bagTypeId);
+  const byLocationId = basis?.byLocationId ?? new Map<string, PriceBasis>();
+  byLocationId.set(
+    locationId,
+    addPurchase(byLocationId.get(locationId), purchase),
+  );
+  basesByBagTypeId.set(bagTypeId, {
+    ...addPurchase(basis, purchase),
+    byLocationId,
   });
 }
 
@@ -35,20 +51,19 @@ export function calculateConsumptionCost(
     return null;
   }
   const overallBasis = sumPurchases(purchases);
-  const basesByHolding = new Map<string, PriceBasis>();
-  const basesByBagTypeId = new Map<string, PriceBasis>();
+  const basesByBagTypeId = new Map<string, BagTypeBasis>();
   let purchaseIndex = 0;
   let costCents = 0;
   for (const consumption of sliceEntries(consumptions, range)) {
     let purchase = purchases[purchaseIndex];
     while (purchase && purchase.day <= consumption.day) {
-      addPurchase(basesByHolding, getHoldingKey(purchase), purchase);
-      addPurchase(basesByBagTypeId, purchase.bagTypeId, purchase);
+      recordPurchase(basesByBagTypeId, purchase);
       purchase = purchases[++purchaseIndex];
     }
+    const bagTypeBasis = basesByBagTypeId.get(consumption.bagTypeId);
     const basis =
-      basesByHolding.get(getHoldingKey(consumption)) ??
-      basesByBagTypeId.get(consumption.bagTypeId) ??
+      bagTypeBasis?.byLocationId.get(consumption.locationId) ??
+      bagTypeBasis ??
       overallBasis;
     costCents += (getEntryGrams(consumption) * basis.cents) / basis.grams;
   }
