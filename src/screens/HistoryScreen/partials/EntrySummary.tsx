@@ -5,7 +5,7 @@ import type {Entry} from '@domain/records';
 import {SPACING} from '@theme/metrics';
 import {TINTS} from '@theme/tones';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SyncStateIcon} from '../../shared/SyncStateIcon';
 import type {EntryRowText} from '../mappers';
 
@@ -14,36 +14,37 @@ interface EntrySummaryProps {
   text: EntryRowText;
 }
 
+/** With less room than this, at normal text size, the figures move below the texts. */
+const MIN_TEXT_WIDTH = 96;
+
 export function EntrySummary({entry, text}: EntrySummaryProps): ReactElement {
   const {icon, tone} = ENTRY_APPEARANCE[entry.kind];
+  const {fontScale} = useWindowDimensions();
   return (
     <View style={styles.summary}>
       <IconTile icon={icon} tone={tone} />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text variant="row" style={styles.title}>
-            {text.title}
-          </Text>
-          <Text variant="row" color={TINTS[tone].foreground} isTabular>
-            {text.quantity}
-          </Text>
-        </View>
-        <View style={styles.line}>
-          <View style={styles.subtitle}>
-            <Text
-              variant="caption"
-              color="secondaryText"
-              style={styles.subtitleText}>
-              {text.subtitle}
-            </Text>
-            {entry.syncState === 'pending' && <SyncStateIcon record={entry} />}
+      <View style={styles.content}>
+        <View style={styles.columns}>
+          <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+            <Text variant="row">{text.title}</Text>
+            <View style={styles.subtitleRow}>
+              <Text variant="caption" color="secondaryText" style={styles.subtitle}>
+                {text.subtitle}
+              </Text>
+              {entry.syncState === 'pending' && <SyncStateIcon record={entry} />}
+            </View>
           </View>
-          <Text variant="caption" color="secondaryText" isTabular>
-            {text.detail}
-          </Text>
+          <View style={styles.figures}>
+            <Text variant="row" color={TINTS[tone].foreground} align="right" isTabular>
+              {text.quantity}
+            </Text>
+            <Text variant="caption" color="secondaryText" align="right" isTabular>
+              {text.detail}
+            </Text>
+          </View>
         </View>
         {entry.note ? (
-          <Text variant="caption" weight="regular" style={styles.note}>
+          <Text variant="caption" weight="regular">
             {entry.note}
           </Text>
         ) : null}
@@ -60,22 +61,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 10,
   },
-  lines: {flex: 1, paddingTop: 2},
-  // The figure moves below a text that leaves it no room.
-  line: {
+  content: {flex: 1, gap: SPACING.tiny, paddingTop: 2},
+  columns: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: SPACING.small,
   },
-  subtitle: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.tiny,
-    maxWidth: '100%',
-  },
-  title: {flexGrow: 1, maxWidth: '100%'},
-  subtitleText: {flexShrink: 1},
-  note: {marginTop: SPACING.tiny},
+  texts: {flexGrow: 1, flexShrink: 1},
+  subtitleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny},
+  subtitle: {flexShrink: 1},
+  figures: {maxWidth: '100%'},
 });

@@ -6,6 +6,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
 
 interface SwipeToDeleteProps {
   onDelete: () => void;
@@ -14,25 +15,29 @@ interface SwipeToDeleteProps {
 
 const DELETE_DISTANCE = 110;
 
-function DeleteBackground(): ReactElement {
+function DeleteBackground({progress}: {progress: SharedValue<number>}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  // Under a closed row the colour would show at the card's anti-aliased corners.
+  const visibility = useAnimatedStyle(() => ({
+    opacity: progress.get() > 0 ? 1 : 0,
+  }));
   return (
-    <View
+    <Animated.View
       aria-hidden
-      style={[styles.background, {backgroundColor: colors.danger}]}>
+      style={[styles.background, {backgroundColor: colors.danger}, visibility]}>
       <View style={styles.label}>
         <Icon name="trash-can-outline" color="onDanger" />
         <Text variant="footnote" color="onDanger">
           {t('actions.delete')}
         </Text>
       </View>
-    </View>
+    </Animated.View>
   );
 }
 
-function renderDeleteBackground(): ReactElement {
-  return <DeleteBackground />;
+function renderDeleteBackground(progress: SharedValue<number>): ReactElement {
+  return <DeleteBackground progress={progress} />;
 }
 
 /** Deletes on release, so a row never rests in the open position. */
