@@ -1,9 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {applyRecords, EMPTY_HOUSEHOLD} from '@domain/household';
 import type {Entry} from '@domain/records';
 import type {Services} from '@services/services';
-import {HouseholdStorage} from '@storage/householdStorage';
-import {USER_ID} from './recordBuilders';
+import {loadHousehold} from './loadHousehold';
 
 /** Also waits for the validation, storage and navigation that the press starts. */
 async function pressByRole(role: string, name: string | RegExp): Promise<void> {
@@ -53,9 +51,8 @@ export async function openEntry(sentence: RegExp): Promise<void> {
 }
 
 /** Returns what a restart would load, oldest first. */
-export async function readStoredEntries({
-  keyValueStorage,
-}: Services): Promise<readonly Entry[]> {
-  const {records} = await new HouseholdStorage(keyValueStorage, USER_ID).load();
-  return applyRecords(EMPTY_HOUSEHOLD, records).entries;
+export async function readStoredEntries(
+  services: Services,
+): Promise<readonly Entry[]> {
+  return (await loadHousehold(services)).entries;
 }

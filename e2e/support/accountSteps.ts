@@ -12,7 +12,7 @@ export function getField(page: Page, label: string): Locator {
   return page.getByLabel(label, {exact: true}).filter({visible: true});
 }
 
-export function pressButton(page: Page, name: string): Promise<void> {
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', {name, exact: true}).last().click();
 }
 

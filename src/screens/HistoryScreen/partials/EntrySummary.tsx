@@ -28,17 +28,30 @@ export function EntrySummary({entry, text}: EntrySummaryProps): ReactElement {
           <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
             <Text variant="row">{text.title}</Text>
             <View style={styles.subtitleRow}>
-              <Text variant="caption" color="secondaryText" style={styles.subtitle}>
+              <Text
+                variant="caption"
+                color="secondaryText"
+                style={styles.subtitle}>
                 {text.subtitle}
               </Text>
-              {entry.syncState === 'pending' && <SyncStateIcon record={entry} />}
+              {entry.syncState === 'pending' && (
+                <SyncStateIcon record={entry} />
+              )}
             </View>
           </View>
           <View style={styles.figures}>
-            <Text variant="row" color={TINTS[tone].foreground} align="right" isTabular>
+            <Text
+              variant="row"
+              color={TINTS[tone].foreground}
+              align="right"
+              isTabular>
               {text.quantity}
             </Text>
-            <Text variant="caption" color="secondaryText" align="right" isTabular>
+            <Text
+              variant="caption"
+              color="secondaryText"
+              align="right"
+              isTabular>
               {text.detail}
             </Text>
           </View>

@@ -6,7 +6,10 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, {useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 interface SwipeToDeleteProps {
   onDelete: () => void;
@@ -15,7 +18,11 @@ interface SwipeToDeleteProps {
 
 const DELETE_DISTANCE = 110;
 
-function DeleteBackground({progress}: {progress: SharedValue<number>}): ReactElement {
+function DeleteBackground({
+  progress,
+}: {
+  progress: SharedValue<number>;
+}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   // Under a closed row the colour would show at the card's anti-aliased corners.
