@@ -80,6 +80,15 @@ it('takes answers and column roles from options', async () => {
   expect(await runReport('03/11/2026,4', ...args)).toMatchObject({stockKg: 40});
 });
 
+it('lists the matched columns and skipped lines on request', async () => {
+  expect(
+    await runReport('Day,Used\n2026-11-20,1\nTotal,1', '--verbose'),
+  ).toMatchObject({
+    columns: {date: '1 Day', burnedBags: '2 Used'},
+    skippedLines: [3],
+  });
+});
+
 it('rejects an impossible date as today', () => {
   expect(() =>
     parseArguments(['pellets.csv', '--today', '2027-02-30']),

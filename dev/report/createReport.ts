@@ -15,7 +15,7 @@ import {resolveSettings, type Question} from '@files/import/resolveSettings';
 import type {ImportSettings, Sheet} from '@files/import/types';
 import {createFormatter} from '@i18n/formatter';
 import type {PickedDocument} from '@services/services';
-import {createStore, type AppStore, type RootState} from '@store/createStore';
+import type {RootState} from '@store/createStore';
 import {selectForecast} from '@store/forecastSelectors';
 import {selectPurchases} from '@store/householdSelectors';
 import {saveRecords} from '@store/recordThunks';
@@ -25,15 +25,14 @@ import {
   selectRunOut,
   selectStock,
 } from '@store/stockSelectors';
-import {openHousehold, storeRecords} from '@store/storageThunks';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {FakeClock} from '../fakes/FakeClock';
 import {SetupError} from '../SetupError';
+import {openTestStore} from '../testing/openTestStore';
 import {
   buildBagType,
   buildLocation,
   buildProfile,
-  USER_ID,
 } from '../testing/recordBuilders';
 import type {ReportOptions} from './parseArguments';
 
@@ -95,22 +94,6 @@ function getSettings(sheet: Sheet, options: ReportOptions): ImportSettings {
   return settings;
 }
 
-async function openEmptyHousehold(
-  clock: FakeClock,
-  options: ReportOptions,
-): Promise<AppStore> {
-  const store = createStore(createFakeServices({clock}));
-  await store.dispatch(openHousehold(USER_ID));
-  await store.dispatch(
-    storeRecords([
-      buildProfile(options.season),
-      buildBagType({weightKg: options.bagWeightKg}),
-      buildLocation({name: 'Main storage'}),
-    ]),
-  );
-  return store;
-}
-
 function formatDay(day: Day | null): string | null {
   return day === null ? null : formatIsoDate(day);
 }
@@ -147,6 +130,18 @@ function listFigures(state: RootState): Record<string, unknown> {
   };
 }
 
+function nameColumns(
+  sheet: Sheet,
+  {mapping}: ImportSettings,
+): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(mapping).map(([role, index]) => [
+      role,
+      `${index + 1} ${sheet.header[index]}`.trim(),
+    ]),
+  );
+}
+
 /** Imports the document's valid rows into an empty household, and returns its figures. */
 export async function createReport(
   document: PickedDocument,
@@ -155,7 +150,14 @@ export async function createReport(
   const sheet = await readSheetOrExplain(document);
   const settings = getSettings(sheet, options);
   const clock = new FakeClock(getLocalDate(options.today, 12));
-  const store = await openEmptyHousehold(clock, options);
+  const store = await openTestStore(
+    [
+      buildProfile(options.season),
+      buildBagType({weightKg: options.bagWeightKg}),
+      buildLocation({name: 'Main storage'}),
+    ],
+    createFakeServices({clock}),
+  );
   const context = {
     household: store.getState().household,
     today: options.today,
@@ -173,12 +175,9 @@ export async function createReport(
     })),
     ...listFigures(store.getState()),
     unpricedPurchaseCount: plan.unpricedPurchaseCount,
-    skippedLines: plan.skippedLines,
-    columns: Object.fromEntries(
-      Object.entries(settings.mapping).map(([role, index]) => [
-        role,
-        sheet.header[index] || `Column ${index + 1}`,
-      ]),
-    ),
+    ...(options.isVerbose && {
+      columns: nameColumns(sheet, settings),
+      skippedLines: plan.skippedLines,
+    }),
   };
 }

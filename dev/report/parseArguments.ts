@@ -22,6 +22,7 @@ export interface ReportOptions {
   today: Day;
   season: SeasonMonths;
   bagWeightKg: number;
+  isVerbose: boolean;
   answers: Pick<ImportSettings, 'dateOrder' | 'decimalSign' | 'kindRule'>;
   /** A null role ignores the column. */
   columnRoles: {index: number; role: ColumnRole | null}[];
@@ -35,7 +36,8 @@ const USAGE = `Usage: npm run -s report -- FILE.csv [options]
   --date-order ORDER        ${DATE_ORDERS.join(', ')}
   --decimal-sign SIGN       ${DECIMAL_SIGNS.join(', ')}
   --kind RULE               ${KIND_RULES.join(', ')}
-  --column NUMBER=ROLE      repeatable; ignore, ${COLUMN_ROLES.join(', ')}`;
+  --column NUMBER=ROLE      repeatable; ignore, ${COLUMN_ROLES.join(', ')}
+  --verbose                 also print the matched columns and the skipped lines`;
 
 const OPTIONS = {
   today: {type: 'string'},
@@ -45,6 +47,7 @@ const OPTIONS = {
   'decimal-sign': {type: 'string'},
   kind: {type: 'string'},
   column: {type: 'string', multiple: true},
+  verbose: {type: 'boolean', default: false},
 } as const;
 
 function rejectValue(option: string, value: string): never {
@@ -122,6 +125,7 @@ export function parseArguments(args: string[]): {
       today: parseToday(values.today),
       season: parseSeason(values.season),
       bagWeightKg: parseBagWeight(values['bag-weight']),
+      isVerbose: values.verbose,
       answers: {
         dateOrder: parseChoice('date-order', values['date-order'], DATE_ORDERS),
         decimalSign: parseChoice(
