@@ -3,6 +3,7 @@ import {EARLIEST_ENTRY_DAY, MAX_DAYS_AHEAD} from '@domain/limits';
 import type {EntryKind, WeightUnit} from '@domain/records';
 import {toGrams} from '@domain/units';
 import {unescapeFormula} from '../csv/formulaEscape';
+import {memoize} from '../memoize';
 import {parseDate, parseTime, splitDateTime} from './dateCell';
 import {RowError} from './errors';
 import {parseKind} from './keywords';
@@ -13,7 +14,7 @@ import {
   type Amount,
   type Unit,
 } from './numberCell';
-import {isBlank, memoizeByText} from './text';
+import {isBlank} from './text';
 import type {ColumnRole, ImportSettings} from './types';
 
 export type Quantity = {bags: number} | {grams: number};
@@ -28,10 +29,11 @@ function parseBagWeight(cell: string): Amount | null {
 
 /** Reads the cells of a row by role. A blank cell gives null, and an invalid one throws a `RowError`. */
 export class CellReader {
-  readonly parseDate = memoizeByText(parseDate);
-  readonly parseKind = memoizeByText(parseKind);
-  private readonly parseBagWeight = memoizeByText(parseBagWeight);
-  private readonly parseAmount = memoizeByText(cell =>
+  // Most cells repeat, so each distinct text is parsed once.
+  readonly parseDate = memoize(parseDate);
+  readonly parseKind = memoize(parseKind);
+  private readonly parseBagWeight = memoize(parseBagWeight);
+  private readonly parseAmount = memoize((cell: string) =>
     parseAmount(cell, this.settings.decimalSign),
   );
   private readonly headerUnits: Unit[][];

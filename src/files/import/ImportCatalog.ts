@@ -5,7 +5,7 @@ import type {BagTypeFields, LocationFields} from '@domain/records';
 import {fromGrams, toGrams} from '@domain/units';
 import {v4 as createUuid} from 'uuid';
 import {createCatalogLabels, getNameKey} from '../csv/catalogLabels';
-import {memoizeByText} from './text';
+import {memoize} from '../memoize';
 import type {ImportSettings} from './types';
 
 export type LocationDraft = LocationFields & {id: string};
@@ -44,7 +44,7 @@ export class ImportCatalog {
   private readonly locationsByKey = new Map<string, LocationDraft>();
   private readonly bagTypesByKey = new Map<string, BagTypeDraft[]>();
   private readonly bagTypes: BagTypeDraft[] = [];
-  private readonly getKey = memoizeByText(getNameKey);
+  private readonly getKey = memoize(getNameKey);
 
   constructor(
     {locations, bagTypes}: Household,

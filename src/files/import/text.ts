@@ -13,18 +13,3 @@ export function foldText(text: string): string {
 export function isBlank(cell: string): boolean {
   return cell === '' || /^[€$£]?\s*[-–—]\s*[€$£]?$/.test(cell);
 }
-
-/** Most cells repeat, so each distinct text is parsed once. */
-export function memoizeByText<Result>(
-  parse: (text: string) => Result,
-): (text: string) => Result {
-  const resultsByText = new Map<string, Result>();
-  return text => {
-    let result = resultsByText.get(text);
-    if (result === undefined) {
-      result = parse(text);
-      resultsByText.set(text, result);
-    }
-    return result;
-  };
-}

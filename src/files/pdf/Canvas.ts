@@ -15,7 +15,7 @@ import {
   type PDFPage,
 } from 'pdf-lib';
 import {PAGE_HEIGHT, type Alignment, type Box, type TextStyle} from './layout';
-import {memoize} from './memoize';
+import {memoize} from '../memoize';
 import type {ReportFont} from './ReportFont';
 
 export type ReportFonts = Record<TextStyle['weight'], ReportFont>;

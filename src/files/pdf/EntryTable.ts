@@ -13,7 +13,7 @@ import {
   type Alignment,
   type TextStyle,
 } from './layout';
-import {memoize} from './memoize';
+import {memoize} from '../memoize';
 import type {ReportContext} from './report';
 import {wrapText} from './wrapText';
 

@@ -1,5 +1,5 @@
 import {PDFHexString, type PDFFont} from 'pdf-lib';
-import {memoize} from './memoize';
+import {memoize} from '../memoize';
 
 interface EncodedText {
   glyphIds: string;

@@ -2,7 +2,7 @@ import {listLocationIds} from '@domain/entries';
 import type {CatalogItem, Entry} from '@domain/records';
 import {getEntryGrams, toCents} from '@domain/units';
 import {i18n} from '@i18n/i18n';
-import {memoize} from './memoize';
+import {memoize} from '../memoize';
 import type {ReportContext} from './report';
 
 export type ColumnName =

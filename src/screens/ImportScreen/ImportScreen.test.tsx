@@ -3,7 +3,7 @@ import {loadHousehold} from '@dev/testing/loadHousehold';
 import {buildPurchase, CELLAR, GARAGE} from '@dev/testing/recordBuilders';
 import {renderApp} from '@dev/testing/renderApp';
 import type {StoredRecord} from '@domain/records';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
 
 const SHEET = [
   'Date,Bought,Burned,Total,Location,Brand',
@@ -12,7 +12,7 @@ const SHEET = [
 ].join('\n');
 
 async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, {name}));
+  await fireEventAsync.press(await screen.findByRole(role, {name}));
 }
 
 async function openImport(records: StoredRecord[] = []) {

@@ -1,6 +1,7 @@
 import {Card} from '@components/atoms/Card';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {HeroCard} from '@components/organisms/HeroCard';
+import {formatRange} from '@files/formatRange';
 import type {ImportPlan} from '@files/import/planImport';
 import {useFormatter} from '@i18n/FormatterContext';
 import {useAppSelector} from '@store/hooks';
@@ -39,14 +40,13 @@ export function PlanSummary({plan}: {plan: ImportPlan}): ReactElement {
       </Card>
     );
   }
-  const days = [...new Set([dayRange.firstDay, dayRange.lastDay])];
   return (
     <HeroCard
       overline={t('preview.stock')}
       value={formatter.formatNumber(stock.bags)}
       unit={formatter.formatBagUnit(stock.bags)}
       aside={formatter.formatWeight(stock.grams)}
-      caption={days.map(day => formatter.formatDayWithYear(day)).join(' – ')}
+      caption={formatRange(dayRange, formatter)}
       figures={[
         {
           label: t('preview.stockNow'),
