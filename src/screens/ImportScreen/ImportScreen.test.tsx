@@ -3,7 +3,13 @@ import {loadHousehold} from '@dev/testing/loadHousehold';
 import {buildPurchase, CELLAR, GARAGE} from '@dev/testing/recordBuilders';
 import {renderApp} from '@dev/testing/renderApp';
 import type {StoredRecord} from '@domain/records';
-import {fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+  within,
+} from '@testing-library/react-native';
+import {ImportScreen} from './ImportScreen';
 
 const SHEET = [
   'Date,Bought,Burned,Total,Location,Brand',
@@ -137,8 +143,9 @@ describe('confirming', () => {
     await press('Import 2 entries');
     await screen.findByText('2 entries imported');
 
+    const result = within(screen.UNSAFE_getByType(ImportScreen));
     expect(
-      await screen.findByRole('button', {name: 'Try again'}),
+      await result.findByRole('button', {name: 'Try again'}),
     ).toBeOnTheScreen();
   });
 });
