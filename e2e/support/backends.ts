@@ -13,13 +13,19 @@ export interface Backend {
   stop(): Promise<void>;
 }
 
+export interface RealBackend extends Backend {
+  databaseUrl: string;
+  /** Kills the server's process without a shutdown, and starts a new one on the same port. */
+  killAndRestartServer(): Promise<void>;
+}
+
 /** Starts the server in server/ with a database and an SMTP sink of its own. */
-export async function startRealBackend(): Promise<Backend> {
+export async function startRealBackend(): Promise<RealBackend> {
   checkServerPackages();
   const database = await createTemporaryDatabase();
   const mailbox = new Mailbox();
   const smtpSink = await startSmtpSink(mailbox.addMail);
-  const server = await startApiServer({
+  const options = {
     port: await findFreePort(),
     databaseUrl: database.url,
     smtpUrl: smtpSink.url,
@@ -29,11 +35,17 @@ export async function startRealBackend(): Promise<Backend> {
       RATE_LIMIT_AUTH_PER_HOUR: '100000',
       RATE_LIMIT_MAIL_PER_HOUR: '100000',
     },
-  });
+  };
+  let server = await startApiServer(options);
   return {
     url: server.url,
     fetch,
     mailbox,
+    databaseUrl: database.url,
+    async killAndRestartServer() {
+      await server.stop('SIGKILL');
+      server = await startApiServer(options);
+    },
     async stop() {
       await server.stop();
       await smtpSink.stop();

@@ -1,4 +1,5 @@
 import type {KeyValueStorage} from '@services/services';
+import {parseJson} from './storedValues';
 
 const SESSION_KEY = 'session';
 const CODE_REQUEST_KEY = 'codeRequest';
@@ -24,7 +25,7 @@ async function loadValue<Value>(
   key: string,
 ): Promise<Value | null> {
   const text = (await storage.getMany([key]))[key];
-  return text ? JSON.parse(text) : null;
+  return parseJson(text ?? '') as Value | null;
 }
 
 function saveValue(

@@ -1,7 +1,8 @@
 import type {StoredRecord} from '@domain/records';
 import type {LocalSettings} from './localSettings';
 
-function parseJson(text: string): unknown {
+/** Returns null if `text` is not JSON. */
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {

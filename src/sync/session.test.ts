@@ -49,6 +49,15 @@ test('a token in the keychain without local data opens signed out', async () => 
   expect(getSession(phone).status).toBe('signedOut');
 });
 
+test('an unreadable session opens signed out', async () => {
+  const {phone} = await setUpSync();
+  phone.keyValueStorage.valuesByKey.set('session', '{"userId":');
+
+  await phone.restart();
+
+  expect(getSession(phone).status).toBe('signedOut');
+});
+
 describe('a restore', () => {
   async function setUpInterruptedRestore() {
     const {server, phone: firstPhone} = await setUpSync(2);
