@@ -14,6 +14,7 @@ import {FakeConnectivity} from '../fakes/FakeConnectivity';
 import {FakeFiles} from '../fakes/FakeFiles';
 import {createFetchAdapter} from '../fakes/fakeHttpAdapters';
 import {FakeKeyValueStorage} from '../fakes/FakeKeyValueStorage';
+import {FakeNotifications} from '../fakes/FakeNotifications';
 import {FakeTokenStore} from '../fakes/FakeTokenStore';
 
 /** The app's store, storage and sync without screens. It needs no React Native, so it also runs in plain Node.js. */
@@ -21,6 +22,7 @@ export class SimulatedPhone {
   readonly clock = new FakeClock();
   readonly connectivity = new FakeConnectivity();
   readonly files = new FakeFiles(async () => new Uint8Array());
+  readonly notifications = new FakeNotifications();
   keyValueStorage = new FakeKeyValueStorage();
   tokenStore = new FakeTokenStore();
   store: AppStore;
@@ -87,6 +89,7 @@ export class SimulatedPhone {
       files: this.files,
       httpAdapter: createFetchAdapter((url, init) => this.fetch(url, init)),
       keyValueStorage: this.keyValueStorage,
+      notifications: this.notifications,
       tokenStore: this.tokenStore,
     };
     return createStore(services as Services);

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {buildDailyConsumptions} from '@dev/testing/recordBuilders';
 import {
   getField,
   pressButton,
@@ -7,8 +8,9 @@ import {
   submitRegistration,
 } from '../support/accountSteps';
 import {createCredentials} from '../support/apiFixtures';
+import {TODAY} from '../support/dates';
 import {goOffline, restartApp} from '../support/phone';
-import type {Scene} from '../support/scene';
+import type {Scene, SceneContext} from '../support/scene';
 
 const SYNC_URL = '**/api/sync*';
 
@@ -20,6 +22,14 @@ async function stallAfterFirstPage(page: Page): Promise<void> {
       await route.fulfill({json: {...json, hasMore: true, remainingCount: 2}});
     }
   });
+}
+
+async function openSetting(
+  {page, t}: SceneContext,
+  row: 'signOut' | 'deleteAccount',
+): Promise<void> {
+  await page.getByRole('tab', {name: t('tabs.settings')}).click();
+  await pressButton(page, t(`settings:rows.${row}`));
 }
 
 const signedOutScenes: Scene[] = [
@@ -107,6 +117,34 @@ const signedOutScenes: Scene[] = [
 
 export const scenes: Scene[] = [
   ...signedOutScenes.map(scene => ({...scene, isSignedOut: true})),
+  {name: 'sign-out', runSteps: context => openSetting(context, 'signOut')},
+  {
+    name: 'sign-out-unsynced',
+    records: buildDailyConsumptions(TODAY, 3, {
+      syncState: 'failed',
+      syncFailure: {code: 'refused', attemptCount: 1},
+    }),
+    async runSteps(context) {
+      await goOffline(context.page);
+      await openSetting(context, 'signOut');
+    },
+  },
+  {name: 'delete', runSteps: context => openSetting(context, 'deleteAccount')},
+  {
+    name: 'delete-offline',
+    async runSteps(context) {
+      const {page, t, account} = context;
+      await goOffline(page);
+      await openSetting(context, 'deleteAccount');
+      await getField(
+        page,
+        t('account:deleteAccount.confirmation', {word: 'DELETE'}),
+      ).fill('DELETE');
+      await getField(page, t('account:fields.password')).fill(account.password);
+      await pressButton(page, t('account:deleteAccount.submit'));
+      await page.getByRole('alert').waitFor();
+    },
+  },
   {
     name: 'session-expired',
     async runSteps({page}) {

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
+import {Button} from '@components/atoms/Button';
 import {Card} from '@components/atoms/Card';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {StackScreen} from '@components/templates/StackScreen';
@@ -55,8 +56,14 @@ export function DeleteAccountScreen(): ReactElement {
           icon="trash-can-outline"
           tone="danger"
           title={t('deleteAccount.heading')}
-          message={t('deleteAccount.message', {email})}
-        />
+          message={t('deleteAccount.message', {email})}>
+          <Button
+            variant="secondary"
+            icon="export-variant"
+            label={t('deleteAccount.export')}
+            onPress={() => navigation.navigate('Export')}
+          />
+        </EmptyState>
       </Card>
       <AccountField
         form={form}

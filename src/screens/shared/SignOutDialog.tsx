@@ -1,4 +1,4 @@
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '@components/organisms/Dialog';
 import {showToast} from '@components/organisms/toast/showToast';
@@ -18,12 +18,17 @@ export function SignOutDialog({overlay}: SignOutDialogProps): ReactElement {
   const {t} = useTranslation('account');
   const dispatch = useAppDispatch();
   const count = useAppSelector(state => selectUnsyncedRecords(state).length);
-  const isSyncing = useAppSelector(state => count > 0 && state.sync.isSyncing);
+  // Only this attempt blocks the button; a slow server's automatic retries would block it indefinitely.
+  const [isAttemptRunning, setIsAttemptRunning] = useState(false);
+  const isSyncing = isAttemptRunning && count > 0;
   const {isVisible} = overlay.props;
 
   useEffect(() => {
     if (isVisible) {
-      void dispatch(retryFailedRecords());
+      setIsAttemptRunning(true);
+      void dispatch(retryFailedRecords()).then(() =>
+        setIsAttemptRunning(false),
+      );
     }
   }, [dispatch, isVisible]);
 

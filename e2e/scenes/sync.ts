@@ -1,0 +1,51 @@
+import {buildDemoHousehold} from '@dev/demo/household';
+import {buildDailyConsumptions} from '@dev/testing/recordBuilders';
+import {pressButton} from '../support/accountSteps';
+import {TODAY} from '../support/dates';
+import type {Scene} from '../support/scene';
+
+const DEMO_RECORDS = buildDemoHousehold(TODAY);
+
+function buildFailedEntries(entryCount: number): Scene['records'] {
+  const syncFailure = {code: 'validation_failed', attemptCount: 1};
+  return [
+    ...DEMO_RECORDS,
+    ...buildDailyConsumptions(TODAY - 400, entryCount, {
+      syncState: 'failed',
+      syncFailure,
+    }),
+  ];
+}
+
+export const scenes: Scene[] = [
+  {name: 'failed', records: buildFailedEntries(2)},
+  {
+    name: 'unreachable',
+    records: buildFailedEntries(2),
+    async runSteps({page, t}) {
+      await page.route('**/api/**', route => route.fulfill({status: 503}));
+      await pressButton(page, t('actions.retry'));
+      await page.getByText(t('sync:banner.unreachable')).waitFor();
+    },
+  },
+  {
+    name: 'upload',
+    records: buildFailedEntries(120),
+    async runSteps({page, t}) {
+      // Requests after the first batch stay unanswered.
+      await page.route('**/api/consumptions/*', () => undefined);
+      await page.route('**/api/consumptions/*', route => route.continue(), {
+        times: 50,
+      });
+      await pressButton(page, t('actions.retry'));
+      await page
+        .getByText(t('sync:progress.upload', {done: 50, total: 120}))
+        .waitFor();
+    },
+  },
+  {
+    name: 'unreadable-data',
+    records: DEMO_RECORDS,
+    settings: {hasUnreadableData: true},
+  },
+];

@@ -1,0 +1,66 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {FakeServer} from '@dev/fakeServer/FakeServer';
+import {
+  launchSignedOut,
+  pressButton,
+  submitSignIn,
+  typeText,
+} from '@dev/testing/accountFixture';
+import {CREDENTIALS} from '@dev/testing/syncFixture';
+
+async function openDeleteAccount() {
+  const server = new FakeServer();
+  server.createAccount(CREDENTIALS.password, {
+    email: CREDENTIALS.email,
+    onboardingDone: true,
+  });
+  await launchSignedOut(server);
+  submitSignIn(CREDENTIALS);
+  fireEvent.press(await screen.findByRole('tab', {name: 'Settings'}));
+  pressButton('Delete account');
+  return server;
+}
+
+function submitDeletion(word, password = CREDENTIALS.password) {
+  typeText('Type DELETE', word);
+  typeText('Password', password);
+  pressButton('Delete my account');
+}
+
+test('the word and the password delete the account', async () => {
+  await openDeleteAccount();
+
+  submitDeletion('DELETE ');
+
+  expect(await screen.findByText(/have been deleted/)).toBeOnTheScreen();
+});
+
+test('another word sends no request', async () => {
+  const server = await openDeleteAccount();
+
+  submitDeletion('yes');
+
+  expect(await screen.findByText('Type DELETE to confirm')).toBeOnTheScreen();
+  expect(server.requestLines).not.toContain('DELETE /account');
+});
+
+test('a wrong password is shown under its field', async () => {
+  await openDeleteAccount();
+
+  submitDeletion('DELETE', 'wrong-password');
+
+  expect(
+    await screen.findByText('This password is incorrect'),
+  ).toBeOnTheScreen();
+});
+
+test('an unreachable server refuses the deletion with a message', async () => {
+  const server = await openDeleteAccount();
+  server.isOffline = true;
+
+  submitDeletion('DELETE');
+
+  expect(
+    await screen.findByText(/^Your account can’t be deleted/),
+  ).toBeOnTheScreen();
+});

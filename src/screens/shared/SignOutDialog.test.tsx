@@ -1,0 +1,61 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {
+  launchSignedOut,
+  pressButton,
+  submitSignIn,
+} from '@dev/testing/accountFixture';
+import {buildDailyConsumptions} from '@dev/testing/recordBuilders';
+import {renderApp} from '@dev/testing/renderApp';
+import {CREDENTIALS, setUpSync} from '@dev/testing/syncFixture';
+
+const PENDING_ENTRIES = buildDailyConsumptions('2027-01-10', 3, {
+  syncState: 'pending',
+});
+
+function openDialog() {
+  fireEvent.press(screen.getByRole('tab', {name: 'Settings'}));
+  pressButton('Sign out');
+}
+
+function confirmDialog() {
+  fireEvent.press(screen.getAllByRole('button', {name: 'Sign out'}).at(-1));
+}
+
+test('the dialog syncs a waiting change first', async () => {
+  const {server, phone} = await setUpSync();
+  await phone.stop();
+  await launchSignedOut(server);
+  submitSignIn(CREDENTIALS);
+  fireEvent.press(await screen.findByRole('tab', {name: 'Settings'}));
+  pressButton(/^Weight unit/);
+  fireEvent.press(screen.getByRole('radio', {name: /Pounds/}));
+
+  pressButton('Sign out');
+
+  expect(
+    await screen.findByText(/^Your records are backed up/),
+  ).toBeOnTheScreen();
+  expect(server.requestLines).toContain('PUT /profile');
+});
+
+test('the dialog says how many changes stay on the phone', async () => {
+  await renderApp({records: PENDING_ENTRIES});
+
+  openDialog();
+
+  expect(
+    await screen.findByText(/^3 changes aren’t backed up yet/),
+  ).toBeOnTheScreen();
+});
+
+test('confirming without a server returns to Welcome', async () => {
+  await renderApp({records: PENDING_ENTRIES});
+  openDialog();
+  await screen.findByText(/^3 changes/);
+
+  confirmDialog();
+
+  expect(
+    await screen.findByRole('button', {name: 'Sign in'}),
+  ).toBeOnTheScreen();
+});
