@@ -145,7 +145,9 @@ describe('confirming', () => {
 
     const result = within(screen.UNSAFE_getByType(ImportScreen));
     expect(
-      await result.findByRole('button', {name: 'Try again'}),
+      await result.findByText(
+        /^Your latest changes couldn’t be saved on this phone/,
+      ),
     ).toBeOnTheScreen();
   });
 });
