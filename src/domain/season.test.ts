@@ -1,7 +1,12 @@
 import {buildConsumption, buildPurchase} from '@dev/testing/recordBuilders';
 import {setTimeZone} from '@dev/testing/setTimeZone';
 import {formatIsoDate, parseIsoDate} from './calendar';
-import {DEFAULT_SEASON_MONTHS, formatYears, getPeriod} from './season';
+import {
+  DEFAULT_SEASON_MONTHS,
+  formatYears,
+  getPeriod,
+  listSeasonMonths,
+} from './season';
 
 function findPeriod(date, seasonStartMonth, seasonEndMonth) {
   return getPeriod(parseIsoDate(date), {seasonStartMonth, seasonEndMonth});
@@ -53,5 +58,19 @@ test.each(['2027-06-30', '2027-07-01'])(
   'a twelve-month season contains %s',
   date => {
     expect(findPeriod(date, 7, 6).kind).toBe('season');
+  },
+);
+
+test.each([
+  [11, 2, [11, 12, 1, 2]],
+  [6, 8, [6, 7, 8]],
+  [3, 3, [3]],
+  [2, 1, [2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 1]],
+])(
+  'lists the months from %i to %i',
+  (seasonStartMonth, seasonEndMonth, expected) => {
+    expect(listSeasonMonths({seasonStartMonth, seasonEndMonth})).toEqual(
+      expected,
+    );
   },
 );

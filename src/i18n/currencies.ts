@@ -5,8 +5,8 @@ export interface Currency {
   /** ISO 4217 code. */
   code: string;
   name: string;
-  /** The code, the name and the English name, normalized. */
-  searchText: string;
+  /** The words of the code, the name and the English name. */
+  searchWords: string[];
 }
 
 /** Those of the countries that heat most with pellets. */
@@ -40,6 +40,10 @@ function getCurrencyName(code: string, locale: string): string {
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
+function splitWords(text: string): string[] {
+  return normalizeText(text).split(/[ ()-]/);
+}
+
 /** Lists the currencies in the order of their names in `locale`. */
 export function listCurrencies(locale: string): Currency[] {
   const collator = new Intl.Collator(locale);
@@ -50,21 +54,21 @@ export function listCurrencies(locale: string): Currency[] {
       return {
         code,
         name,
-        searchText: normalizeText(`${code} ${name} ${englishName}`),
+        searchWords: splitWords(`${code} ${name} ${englishName}`),
       };
     })
     .sort((first, second) => collator.compare(first.name, second.name));
 }
 
-/** Returns the currencies that contain every word of `query`. An exact code comes first. */
+/** Returns the currencies in which each word of `query` starts a word. An exact code comes first. */
 export function searchCurrencies(
   currencies: readonly Currency[],
   query: string,
 ): Currency[] {
-  const words = normalizeText(query).split(' ');
+  const prefixes = splitWords(query);
   const typedCode = query.trim().toUpperCase();
-  const matches = currencies.filter(({searchText}) =>
-    words.every(word => searchText.includes(word)),
+  const matches = currencies.filter(({searchWords}) =>
+    prefixes.every(prefix => searchWords.some(word => word.startsWith(prefix))),
   );
   return [
     ...matches.filter(({code}) => code === typedCode),

@@ -9,6 +9,7 @@ import {useBudgetForm} from '@screens/shared/settings/useSettingsForms';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {selectProfile} from '@store/householdSelectors';
 import {updateProfile} from '@store/recordThunks';
+import {BudgetPreview} from './partials/BudgetPreview';
 import {PastSpending} from './partials/PastSpending';
 
 export function BudgetScreen(): ReactElement {
@@ -39,7 +40,8 @@ export function BudgetScreen(): ReactElement {
       onSave={form.handleSubmit(({annualBudget}) =>
         guard.runAndLeave(() => saveBudget(annualBudget)),
       )}>
-      <BudgetField form={form} />
+      <BudgetPreview form={form} />
+      <BudgetField form={form} label={t('budget.amount')} />
       <PastSpending />
       {savedBudget !== null && (
         <Button

@@ -1,13 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {loadHousehold} from '@dev/testing/loadHousehold';
 import {buildProfile} from '@dev/testing/recordBuilders';
 import {launchApp, renderApp} from '@dev/testing/renderApp';
+import {pressButton, selectOption, typeText} from '@dev/testing/settingsSteps';
 
 const records = [buildProfile({onboardingDone: false})];
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function continueToStep(stepNumber: number) {
   await pressButton('Continue');
@@ -19,21 +16,17 @@ async function finishOnboarding() {
   await screen.findByRole('tab', {name: 'Stock'});
 }
 
-function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 test('saves the answers of all three steps', async () => {
   const services = await renderApp({records});
 
-  typeText('Name', 'Premium');
-  typeText('Weight of one bag', '12,5');
+  await typeText('Name', 'Premium');
+  await typeText('Weight of one bag', '12,5');
   await continueToStep(2);
   await pressButton('Cellar');
   await continueToStep(3);
   await pressButton('Starts in, October');
-  fireEvent.press(screen.getByRole('radio', {name: 'September'}));
-  typeText('Annual budget', '1200');
+  await selectOption('September');
+  await typeText('Annual budget', '1200');
   await finishOnboarding();
 
   expect(await loadHousehold(services)).toMatchObject({
@@ -69,7 +62,7 @@ test('skipping creates the defaults in the language of the profile', async () =>
 test('the 40 lb preset makes pounds the unit', async () => {
   const services = await renderApp({records});
 
-  fireEvent.press(screen.getByRole('radio', {name: '40 lb'}));
+  await selectOption('40 lb');
   expect(screen.getByLabelText('Weight of one bag')).toHaveDisplayValue('40');
   await continueToStep(2);
   await continueToStep(3);
@@ -87,7 +80,7 @@ test('the currency can be changed beside the budget', async () => {
   await continueToStep(3);
 
   await pressButton('Currency, EUR');
-  fireEvent.press(await screen.findByRole('radio', {name: 'Swiss franc, CHF'}));
+  await selectOption('Swiss franc, CHF');
   await finishOnboarding();
 
   expect((await loadHousehold(services)).profile?.currency).toBe('CHF');
@@ -96,7 +89,7 @@ test('the currency can be changed beside the budget', async () => {
 test('an invalid weight gets a message and stays on its step', async () => {
   await renderApp({records});
 
-  typeText('Weight of one bag', '150');
+  await typeText('Weight of one bag', '150');
   await pressButton('Continue');
 
   expect(await screen.findByText('Enter 100 or less')).toBeVisible();
@@ -106,7 +99,7 @@ test('an invalid weight gets a message and stays on its step', async () => {
 test('going back keeps what was typed in the later step', async () => {
   await renderApp({records});
   await continueToStep(2);
-  typeText('Name', 'Barn');
+  await typeText('Name', 'Barn');
 
   await pressButton('Back');
   await continueToStep(2);

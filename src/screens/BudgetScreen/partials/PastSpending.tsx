@@ -13,14 +13,14 @@ import {
   selectPurchases,
 } from '@store/householdSelectors';
 
-/** What the last three seasons cost, as a guide for the budget. Renders nothing without purchases. */
+/** What the three previous seasons cost, as a guide for the budget. Renders nothing without purchases. */
 export function PastSpending(): ReactElement | null {
   const {t} = useTranslation('settings');
   const formatter = useFormatter();
   const profile = useAppSelector(selectProfile);
   const purchases = useAppSelector(selectPurchases);
   const {seasonYear: currentYear} = useAppSelector(selectCurrentPeriod);
-  const seasons = [currentYear, currentYear - 1, currentYear - 2]
+  const seasons = [currentYear - 1, currentYear - 2, currentYear - 3]
     .map(year => ({year, ...calculateSeasonSpending(purchases, year, profile)}))
     .filter(({spentCents}) => spentCents > 0);
   if (seasons.length === 0) {
@@ -28,13 +28,12 @@ export function PastSpending(): ReactElement | null {
   }
   return (
     <>
-      <SectionTitle variant="overline" title={t('budget.spending')} />
+      <SectionTitle variant="overline" title={t('budget.pastSpending')} />
       <Card>
         {seasons.map(({year, spentCents}) => (
           <FigureRow
             key={year}
             label={formatter.formatPeriodTitle(getSeason(year, profile))}
-            detail={year === currentYear ? t('budget.soFar') : undefined}
             value={formatter.formatRoundedMoney(spentCents)}
           />
         ))}

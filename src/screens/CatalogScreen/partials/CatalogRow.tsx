@@ -41,7 +41,7 @@ export function CatalogRow({item}: {item: CatalogItem}): ReactElement {
           <SyncStateIcon record={item} />
           {item.archived && (
             <IconButton
-              icon="archive-arrow-up-outline"
+              icon="restore"
               label={t('catalog.restoreItem', {name: item.name})}
               onPress={() => restoreItem(item)}
             />

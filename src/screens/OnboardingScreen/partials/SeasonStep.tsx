@@ -34,7 +34,7 @@ export function SeasonStep({
       onContinue={budgetForm.handleSubmit(finish)}
       onSkip={finish}>
       <SeasonFields months={seasonMonths} onChange={setSeasonMonths} />
-      <BudgetField form={budgetForm} />
+      <BudgetField form={budgetForm} label={t('budget.title')} />
       <Chip
         label={`${t('currency.title')} · ${currency}`}
         accessibilityLabel={`${t('currency.title')}, ${currency}`}

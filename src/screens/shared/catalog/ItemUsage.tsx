@@ -54,7 +54,7 @@ export function ItemUsage({item, guard}: ItemUsageProps): ReactElement {
         <ListCard>
           {item.archived ? (
             <ListRow
-              icon="archive-arrow-up-outline"
+              icon="restore"
               label={t('catalog.restore')}
               description={t('catalog.restoreHint')}
               hasChevron={false}

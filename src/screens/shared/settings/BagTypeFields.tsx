@@ -58,6 +58,7 @@ export function BagTypeFields({
         name="name"
         label={t('catalog.name')}
         autoComplete="off"
+        selectTextOnFocus
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('weight')}

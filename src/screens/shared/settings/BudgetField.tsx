@@ -4,14 +4,19 @@ import {FormTextField} from '@components/molecules/FormTextField';
 import {useFormatter} from '@i18n/FormatterContext';
 import type {BudgetForm} from './useSettingsForms';
 
-export function BudgetField({form}: {form: BudgetForm}): ReactElement {
+interface BudgetFieldProps {
+  form: BudgetForm;
+  label: string;
+}
+
+export function BudgetField({form, label}: BudgetFieldProps): ReactElement {
   const {t} = useTranslation('settings');
   const {currencySymbol} = useFormatter();
   return (
     <FormTextField
       control={form.control}
       name="annualBudget"
-      label={t('budget.title')}
+      label={label}
       suffix={currencySymbol}
       hint={t('budget.hint')}
       inputMode="decimal"

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState, type ReactElement} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useMemo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -16,7 +16,8 @@ import {
   type Currency,
 } from '@i18n/currencies';
 import {useFormatter} from '@i18n/FormatterContext';
-import {SPACING} from '@theme/metrics';
+import {RADII, SPACING} from '@theme/metrics';
+import {useTheme} from '@theme/useTheme';
 
 type Row = Currency | 'common' | 'others';
 
@@ -43,11 +44,18 @@ export function CurrencyPicker({
 }): ReactElement {
   const {t} = useTranslation('settings');
   const navigation = useNavigation();
+  const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {locale, currency} = useFormatter();
   const [initialCurrency] = useState(currency);
   const [query, setQuery] = useState('');
   const currencies = useMemo(() => listCurrencies(locale), [locale]);
+  const listRef = useRef<FlashListRef<Row>>(null);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }
 
   function selectCurrency(code: string): void {
     // A second tap during the transition must not go back again.
@@ -67,51 +75,60 @@ export function CurrencyPicker({
           label={t('currency.search')}
           hint={t('currency.noConversion')}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
           autoCapitalize="none"
           autoCorrect={false}
           clearButtonMode="while-editing"
           returnKeyType="search"
         />
       </View>
-      <FlashList
-        data={listRows(currencies, initialCurrency, query)}
-        keyExtractor={row => (typeof row === 'string' ? row : row.code)}
-        getItemType={row => typeof row}
-        maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{
-          paddingHorizontal: SPACING.gutter,
-          paddingBottom: insets.bottom + SPACING.gutter,
-        }}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            title={t('currency.noMatch.title')}
-            message={t('currency.noMatch.message')}
-          />
-        }
-        renderItem={({item: row}) =>
-          typeof row === 'string' ? (
-            <View style={styles.sectionTitle}>
-              <SectionTitle variant="overline" title={t(`currency.${row}`)} />
-            </View>
-          ) : (
-            <RadioRow
-              label={row.name}
-              description={row.code}
-              isSelected={row.code === currency}
-              onPress={() => selectCurrency(row.code)}
+      <View style={[styles.list, {backgroundColor: colors.surface}]}>
+        <FlashList
+          ref={listRef}
+          data={listRows(currencies, initialCurrency, query)}
+          keyExtractor={row => (typeof row === 'string' ? row : row.code)}
+          getItemType={row => typeof row}
+          maintainVisibleContentPosition={{disabled: true}}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{
+            padding: SPACING.gutter,
+            paddingBottom: insets.bottom + SPACING.gutter,
+          }}
+          ListEmptyComponent={
+            <EmptyState
+              icon="magnify"
+              title={t('currency.noMatch.title')}
+              message={t('currency.noMatch.message')}
             />
-          )
-        }
-      />
+          }
+          renderItem={({item: row}) =>
+            typeof row === 'string' ? (
+              <View style={styles.sectionTitle}>
+                <SectionTitle variant="overline" title={t(`currency.${row}`)} />
+              </View>
+            ) : (
+              <RadioRow
+                label={row.name}
+                description={row.code}
+                isSelected={row.code === currency}
+                onPress={() => selectCurrency(row.code)}
+              />
+            )
+          }
+        />
+      </View>
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  search: {paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.small},
+  search: {paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap},
+  list: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.hero,
+    borderTopRightRadius: RADII.hero,
+  },
   sectionTitle: {paddingVertical: SPACING.small},
 });

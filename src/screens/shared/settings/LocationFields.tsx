@@ -33,6 +33,7 @@ export function LocationFields({
         name="name"
         label={t('catalog.name')}
         autoComplete="off"
+        selectTextOnFocus
         returnKeyType="done"
         onSubmitEditing={() => onSubmit()}
       />
