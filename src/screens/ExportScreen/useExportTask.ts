@@ -66,7 +66,11 @@ export function useExportTask(): ExportTask {
       }
     }
 
-    updateStatus({step: 'creating'});
+    // Only the PDF reports progress.
+    updateStatus({
+      step: 'creating',
+      progress: request.format === 'pdf' ? 0 : undefined,
+    });
     try {
       const file = await writeFile();
       if (file) {
