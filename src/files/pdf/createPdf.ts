@@ -30,6 +30,7 @@ interface PdfOptions {
 }
 
 const SECTION_GAP = 20;
+const FOOTER_BATCH_SIZE = 10;
 
 async function embedFont(
   document: PDFDocument,
@@ -67,6 +68,22 @@ function drawSummary(context: ReportContext): number {
   return y + 10;
 }
 
+/** Runs last, because a footer names the page count. */
+async function drawFooters(
+  document: PDFDocument,
+  context: ReportContext,
+): Promise<void> {
+  const pages = document.getPages();
+  for (const [index, page] of pages.entries()) {
+    const pageNumber = index + 1;
+    drawFooter(context, pageNumber, pages.length);
+    context.canvas.flush(page);
+    if (pageNumber % FOOTER_BATCH_SIZE === 0) {
+      await yieldToInterface();
+    }
+  }
+}
+
 /** Resolves to the report's bytes. Rejects at the next page once `signal` is aborted. */
 export async function createPdf(
   content: ReportContent,
@@ -95,9 +112,6 @@ export async function createPdf(
     }
   }
 
-  document.getPages().forEach((page, index, pages) => {
-    drawFooter(context, index + 1, pages.length);
-    canvas.flush(page);
-  });
+  await drawFooters(document, context);
   return document.save({useObjectStreams: false});
 }
