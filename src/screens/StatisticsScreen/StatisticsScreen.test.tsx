@@ -140,6 +140,23 @@ describe('periods', () => {
     expect(screen.getByText('Burned in 2025–26')).toBeOnTheScreen();
   });
 
+  it('regroups the selected season when its months change', async () => {
+    await openStatistics([
+      buildConsumption('2025-09-20'),
+      buildConsumption('2025-12-05'),
+    ]);
+    selectPeriod(/^Season 2025–26/);
+
+    openTab('Settings');
+    pressButton(/^Season,/);
+    pressButton(/^Starts in/);
+    fireEvent.press(screen.getByRole('radio', {name: 'September'}));
+    pressButton('Save');
+    fireEvent.press(await screen.findByRole('tab', {name: 'Statistics'}));
+
+    expect(listButtonLabels('consumption')[0]).toBe('September: 15 kg · 1 bag');
+  });
+
   it('has one bar a season for all time', async () => {
     await openStatistics([
       buildConsumption('2025-12-05', {bags: 2}),
@@ -261,11 +278,13 @@ describe('budget', () => {
     expect(screen.getByText('€254 over budget')).toBeOnTheScreen();
   });
 
-  it('offers to set a budget when there is none', async () => {
+  it('opens the budget setting when there is no budget', async () => {
     await openStatistics([PALLET]);
 
+    pressButton('Set an annual budget');
+
     expect(
-      screen.getByRole('button', {name: 'Set an annual budget'}),
+      screen.getByRole('heading', {name: 'Annual budget'}),
     ).toBeOnTheScreen();
   });
 });

@@ -81,7 +81,7 @@ export function BudgetCard({
         <Notice
           icon="plus"
           message={t('budget.setBudget')}
-          onPress={() => navigation.navigate('Tabs', {screen: 'Settings'})}
+          onPress={() => navigation.navigate('Budget')}
         />
       )}
     </ChartCard>
