@@ -94,17 +94,28 @@ export class CellReader {
   }
 
   readPrice(cells: string[], role: ColumnRole): number | null {
-    return this.readAmount(cells, role, ['money'])?.value ?? null;
+    return (
+      this.readAmount(this.getCell(cells, role), role, ['money'])?.value ?? null
+    );
   }
 
   readGrams(cells: string[], role: ColumnRole): number | null {
-    const amount = this.readAmount(cells, role, ['kg', 'lb']);
+    const amount = this.readAmount(this.getCell(cells, role), role, [
+      'kg',
+      'lb',
+    ]);
     return amount && this.convertToGrams(amount);
   }
 
-  /** A column of bags may hold weights, if its name or the cell has the unit. */
+  /** A column of bags may hold weights, if the cell, a unit column or its name says so. */
   readQuantity(cells: string[], role: ColumnRole): Quantity | null {
-    const amount = this.readAmount(cells, role, ['bags', 'kg', 'lb']);
+    const cell = this.getCell(cells, role);
+    const unit = /\d$/.test(cell) ? this.getCell(cells, 'unit') : '';
+    const amount = this.readAmount(`${cell} ${unit}`.trim(), role, [
+      'bags',
+      'kg',
+      'lb',
+    ]);
     if (!amount || amount.value === 0) {
       return null;
     }
@@ -122,11 +133,10 @@ export class CellReader {
   }
 
   private readAmount(
-    cells: string[],
+    value: string,
     role: ColumnRole,
     units: Unit[],
   ): Amount | null {
-    const value = this.getCell(cells, role);
     if (!value) {
       return null;
     }

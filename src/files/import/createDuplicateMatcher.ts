@@ -47,12 +47,17 @@ export function createDuplicateMatcher(
     countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
   }
 
-  return (entry, time) => {
-    const key = getKey(entry, time);
+  function takeMatch(key: string): boolean {
     const count = countsByKey.get(key) ?? 0;
     if (count > 0) {
       countsByKey.set(key, count - 1);
     }
     return count > 0;
-  };
+  }
+
+  // The sheet may have gained a price since its purchase was imported without one.
+  return (entry, time) =>
+    takeMatch(getKey(entry, time)) ||
+    (entry.kind === 'purchase' &&
+      takeMatch(getKey({...entry, totalPrice: 0}, time)));
 }

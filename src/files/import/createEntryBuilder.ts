@@ -45,7 +45,8 @@ function countBags({quantity}: RowEntry, weightKgPerBag: number): number {
 }
 
 function getTotalPrice(row: RowEntry, bags: number): number {
-  const price = row.totalPrice ?? (row.bagPrice ?? 0) * bags;
+  // A ledger writes expenses as negative.
+  const price = Math.abs(row.totalPrice ?? (row.bagPrice ?? 0) * bags);
   return checkRange(
     fromCents(toCents(price)),
     'totalPrice',

@@ -111,13 +111,11 @@ export function createRowReader(
 
   function readMovements(cells: string[]): Movement[] {
     const movements = hasColumnPerKind ? readMovementsPerKind(cells) : [];
-    if (
-      movements.length > 0 ||
-      (hasColumnPerKind && mapping.kind === undefined)
-    ) {
+    if (movements.length > 0) {
       return movements;
     }
-    const role = reader.getCell(cells, 'bags') ? 'bags' : 'totalWeight';
+    const hasBags = hasColumnPerKind || reader.getCell(cells, 'bags') !== '';
+    const role = hasBags ? 'bags' : 'totalWeight';
     const quantity = reader.readQuantity(cells, role);
     return quantity
       ? [{kind: reader.readKind(cells) ?? inferKind(cells, quantity), quantity}]

@@ -10,10 +10,14 @@ const DAY = /\b(day|jour|tag|giorno|dia)\b/;
 const UNRELATED =
   /invoice|factur|fattur|rechnung|\b(order|commande|id|days|jours|tage|giorni|dias|vat|tva|mwst|iva)\b/;
 const TIME = /^(time|heure|uhrzeit|zeit|ora|orario|hora)$/;
+const UNIT = /^(units?|unites?|einheit|unita|unidad)$/;
 const PRICE =
   /price|cost|prix|cout|tarif|preis|kosten|prezzo|precio|[€$£]|\b(euros?|eur|chf|usd|gbp|pu)\b/;
 const PAYMENT =
   /paid|spen[dt]|montant|\bpaye|depense|betrag|bezahlt|ausgabe|import[oe]|pagato|spesa|pagado|\bgasto\b/;
+const FEE =
+  /shipping|delivery (cost|charge|price)|\bfees?\b|frais|(prix|cout)( de)? livraison|versand|lieferkosten|transport|trasporto|spedizione|\b(envio|portes)\b/;
+const BEFORE_TAX = /\b(ht|netto|excl|sin iva)\b/;
 const TOTAL = /total|gesamt|summe|somme/;
 const EACH = /unit|each|einzel|stuck|\b(pu|cad|cadauno)\b/;
 const BULK =
@@ -42,7 +46,10 @@ const STOCK = /stock/;
  */
 const RULES: [patterns: RegExp[], roles: ColumnRole[]][] = [
   [[DERIVED], []],
+  [[FEE], []],
+  [[PRICE, BEFORE_TAX], []],
   [[TIME], ['time']],
+  [[UNIT], ['bags', 'unit']],
   [[DAY, BAG_WORDS], ['burnedBags']],
   [[DATE], ['date']],
   [[PRICE, BAG_SIZE, BAG_WORDS], ['bagPrice']],

@@ -73,6 +73,8 @@ it.each([
   'Price per kg',
   'Preis/Tonne',
   'Average price',
+  'Delivery cost',
+  'Prix HT',
   'Invoice number',
   'N° de facture',
   'Number of days',
@@ -119,6 +121,47 @@ it('ignores a "Total" that is the running stock', async () => {
     purchasedBags: 1,
     burnedBags: 2,
   });
+});
+
+it('keeps a "Total" that rises by one euro a bag', async () => {
+  expect(
+    await matchCsv('Date,Bags,Total\n2025-09-20,66,396\n2026-09-20,66,462'),
+  ).toHaveProperty('totalPrice');
+});
+
+it('takes a high "Price" for one bag despite a small purchase', async () => {
+  expect(
+    await matchCsv('Date,Bags,Price\n2022-09-20,66,13.5\n2022-12-20,2,14'),
+  ).toHaveProperty('bagPrice');
+});
+
+it('ignores a "kg" that is the running stock', async () => {
+  const text = 'Date,In,Out,kg\n2026-09-20,66,,990\n2026-11-20,,2,960';
+
+  expect(await matchCsv(text)).toEqual({
+    date: 0,
+    purchasedBags: 1,
+    burnedBags: 2,
+  });
+});
+
+it.each([
+  ['purchases', '', {purchasedBags: 1}],
+  ['stock', '64', {}],
+])(
+  'reads "Bags" beside "Used" as %s',
+  async (_name, bagsOnDayOfUse, expected) => {
+    const text = `Date,Bags,Used\n2026-09-20,66,\n2026-11-20,${bagsOnDayOfUse},2`;
+
+    expect(await matchCsv(text)).toEqual({date: 0, burnedBags: 2, ...expected});
+  },
+);
+
+it('finds kinds under "Description"', async () => {
+  const text =
+    'Date,Description,Bags\n2026-09-20,Delivery,66\n2026-11-20,Burned,2';
+
+  expect(await matchCsv(text)).toEqual({date: 0, kind: 1, bags: 2});
 });
 
 it('prefers the column with dates to the one with weekdays', async () => {

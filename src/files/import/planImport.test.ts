@@ -40,6 +40,14 @@ describe('household sheets', () => {
       'the newest row first',
       'date,bought,burned,total\n2026-11-21,,2.5,\n2026-09-20,66,,462',
     ],
+    [
+      'a unit column',
+      'Datum;Vorgang;Menge;Einheit;Betrag\n20.09.26;Kauf;66;Sack;462\n21.11.26;Verbrauch;37,5;kg;',
+    ],
+    [
+      'negative expenses',
+      'date,bought,burned,total\n2026-09-20,66,,-462\n2026-11-21,,2.5,',
+    ],
   ])('reads a sheet with %s', async (_name, text) => {
     expect(await listEntries(text)).toMatchObject([
       {
@@ -170,6 +178,14 @@ describe('bad lines', () => {
     expect(errors).toEqual([{line: 2, code: 'sameLocation'}]);
   });
 
+  it('refuses bags of no kind beside a column of burned bags', async () => {
+    const choices = {mapping: {date: 0, bags: 1, burnedBags: 2}};
+
+    expect(
+      (await planCsv('date,bags,burned\n2026-09-20,66,', {choices})).errors,
+    ).toEqual([{line: 2, code: 'missing', role: 'kind'}]);
+  });
+
   it('refuses negative use among positive use', async () => {
     const {errors} = await planCsv(
       'date,burned\n2026-11-20,1\n2026-11-21,1\n2026-11-22,-1',
@@ -260,6 +276,14 @@ describe('duplicates', () => {
     expect(await listEntries(text, {household: await importCsv(text)})).toEqual(
       [],
     );
+  });
+
+  it('does not add a purchase again when the sheet has gained its price', async () => {
+    const household = await importCsv('date,bought,total\n2026-09-20,66,');
+
+    expect(
+      await listEntries('date,bought,total\n2026-09-20,66,462', {household}),
+    ).toEqual([]);
   });
 
   it('matches an entry logged at any time of the day when the sheet has no times', async () => {

@@ -5,6 +5,7 @@ export const COLUMN_ROLES = [
   'bags',
   'purchasedBags',
   'burnedBags',
+  'unit',
   'totalPrice',
   'bagPrice',
   'location',

@@ -2,7 +2,7 @@ import type {Option} from '@components/organisms/OptionSheet';
 import type {EntryFields, EntryKind} from '@domain/records';
 import {toCents} from '@domain/units';
 import {parseDate} from '@files/import/dateCell';
-import {sampleRows} from '@files/import/matchColumns';
+import {sampleRows} from '@files/import/columnContent';
 import {parseAmount} from '@files/import/numberCell';
 import type {Question} from '@files/import/resolveSettings';
 import {
