@@ -2,6 +2,7 @@ import {buildDemoHousehold} from '@dev/demo/household';
 import {
   buildBagType,
   buildLocation,
+  buildProfile,
   buildPurchase,
   CELLAR,
   GARAGE,
@@ -106,6 +107,16 @@ export const scenes: Scene[] = [
     t('settings:catalog.archive'),
   ]),
   createScene('season', [], t => [t('settings:season.title')]),
+  createScene(
+    'season-one-month',
+    [buildProfile({seasonStartMonth: 1, seasonEndMonth: 1})],
+    t => [t('settings:season.title')],
+  ),
+  createScene(
+    'season-whole-year',
+    [buildProfile({seasonStartMonth: 7, seasonEndMonth: 6})],
+    t => [t('settings:season.title')],
+  ),
   createScene('budget', DEMO_RECORDS, t => [t('settings:budget.title')]),
   createScene('budget-empty', [], t => [t('settings:budget.title')]),
   createScene('currency', [], t => [t('settings:currency.title')]),
