@@ -1,4 +1,3 @@
-import {fireEvent, screen} from '@testing-library/react-native';
 import type {Credentials} from '../api/accounts';
 import {
   createFakeServices,
@@ -6,6 +5,7 @@ import {
 } from '../fakes/createFakeServices';
 import {createFetchAdapter} from '../fakes/fakeHttpAdapters';
 import type {FakeServer} from '../fakeServer/FakeServer';
+import {pressButton, typeText} from './entryActions';
 import {launchApp} from './renderApp';
 
 /** Launches the app signed out, connected to `server`. */
@@ -19,16 +19,11 @@ export async function launchSignedOut(
   return services;
 }
 
-export function typeText(label: string, text: string): void {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-export function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', {name}));
-}
-
-export function submitSignIn({email, password}: Credentials): void {
-  typeText('Email', email);
-  typeText('Password', password);
-  pressButton('Sign in');
+export async function submitSignIn({
+  email,
+  password,
+}: Credentials): Promise<void> {
+  await typeText('Email', email);
+  await typeText('Password', password);
+  await pressButton('Sign in');
 }

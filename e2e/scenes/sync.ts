@@ -1,16 +1,18 @@
-import {buildDemoHousehold} from '@dev/demo/household';
-import {buildDailyConsumptions} from '@dev/testing/recordBuilders';
+import {
+  buildDailyConsumptions,
+  buildPurchase,
+} from '@dev/testing/recordBuilders';
 import {pressButton} from '../support/accountSteps';
 import {TODAY} from '../support/dates';
 import type {Scene} from '../support/scene';
 
-const DEMO_RECORDS = buildDemoHousehold(TODAY);
+const PURCHASE = buildPurchase(TODAY - 130, {bags: 180});
 
 function buildFailedEntries(entryCount: number): Scene['records'] {
   const syncFailure = {code: 'validation_failed', attemptCount: 1};
   return [
-    ...DEMO_RECORDS,
-    ...buildDailyConsumptions(TODAY - 400, entryCount, {
+    PURCHASE,
+    ...buildDailyConsumptions(TODAY, entryCount, {
       syncState: 'failed',
       syncFailure,
     }),
@@ -45,7 +47,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'unreadable-data',
-    records: DEMO_RECORDS,
+    records: [PURCHASE],
     settings: {hasUnreadableData: true},
   },
 ];

@@ -1,7 +1,7 @@
 import type {InitialState} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {CreateAccountScreen} from '@screens/CreateAccountScreen/CreateAccountScreen';
+import {RegisterScreen} from '@screens/RegisterScreen/RegisterScreen';
 import {ForgotPasswordScreen} from '@screens/ForgotPasswordScreen/ForgotPasswordScreen';
 import {ResetPasswordScreen} from '@screens/ResetPasswordScreen/ResetPasswordScreen';
 import {VerifyEmailScreen} from '@screens/VerifyEmailScreen/VerifyEmailScreen';
@@ -20,7 +20,7 @@ export function createCodeEntryState({
 }: CodeRequest): InitialState {
   const routes = registrationId
     ? [
-        {name: 'CreateAccount', params: {email}},
+        {name: 'Register', params: {email}},
         {name: 'VerifyEmail', params: {email, registrationId}},
       ]
     : [
@@ -36,7 +36,7 @@ export function AccountNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
-      <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+      <Stack.Screen name="Register" component={RegisterScreen} />
       <Stack.Screen
         name="VerifyEmail"
         component={VerifyEmailScreen}

@@ -44,7 +44,7 @@ export type HouseholdParamList = {
 /** The screens of a signed-out user. */
 export type AccountParamList = {
   Welcome: undefined;
-  CreateAccount: {email: string};
+  Register: {email: string};
   VerifyEmail: {email: string; registrationId: string};
   ForgotPassword: {email: string};
   ResetPassword: {email: string};

@@ -3,7 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {RootState} from './createStore';
 
 type ConnectionProblem = 'offline' | 'unreachable';
-export type BackupStatus = 'backedUp' | 'syncing' | 'waiting' | 'unreachable';
+export type BackupStatus = 'backedUp' | 'syncing' | 'waiting';
 
 /** Pending and failed records, deletes included. */
 export const selectUnsyncedRecords = createSelector(
@@ -35,10 +35,10 @@ export function selectConnectionProblem({
 }
 
 export function selectBackupStatus(state: RootState): BackupStatus {
-  const problem = selectConnectionProblem(state);
   if (selectUnsyncedRecords(state).length === 0) {
-    return problem === 'unreachable' ? problem : 'backedUp';
+    return 'backedUp';
   }
-  const isBlocked = problem || state.sync.lastOutcome === 'rateLimited';
+  const isBlocked =
+    selectConnectionProblem(state) || state.sync.lastOutcome === 'rateLimited';
   return isBlocked || selectPendingCount(state) === 0 ? 'waiting' : 'syncing';
 }

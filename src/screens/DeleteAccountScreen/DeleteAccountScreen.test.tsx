@@ -1,11 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {FakeServer} from '@dev/fakeServer/FakeServer';
-import {
-  launchSignedOut,
-  pressButton,
-  submitSignIn,
-  typeText,
-} from '@dev/testing/accountFixture';
+import {launchSignedOut, submitSignIn} from '@dev/testing/accountFixture';
+import {pressButton, typeText} from '@dev/testing/entryActions';
 import {CREDENTIALS} from '@dev/testing/syncFixture';
 
 async function openDeleteAccount() {
@@ -15,22 +11,22 @@ async function openDeleteAccount() {
     onboardingDone: true,
   });
   await launchSignedOut(server);
-  submitSignIn(CREDENTIALS);
+  await submitSignIn(CREDENTIALS);
   fireEvent.press(await screen.findByRole('tab', {name: 'Settings'}));
-  pressButton('Delete account');
+  await pressButton('Delete account');
   return server;
 }
 
-function submitDeletion(word, password = CREDENTIALS.password) {
-  typeText('Type DELETE', word);
-  typeText('Password', password);
-  pressButton('Delete my account');
+async function submitDeletion(word, password = CREDENTIALS.password) {
+  await typeText('Type DELETE', word);
+  await typeText('Password', password);
+  await pressButton('Delete my account');
 }
 
 test('the word and the password delete the account', async () => {
   await openDeleteAccount();
 
-  submitDeletion('DELETE ');
+  await submitDeletion('DELETE ');
 
   expect(await screen.findByText(/have been deleted/)).toBeOnTheScreen();
 });
@@ -38,7 +34,7 @@ test('the word and the password delete the account', async () => {
 test('another word sends no request', async () => {
   const server = await openDeleteAccount();
 
-  submitDeletion('yes');
+  await submitDeletion('yes');
 
   expect(await screen.findByText('Type DELETE to confirm')).toBeOnTheScreen();
   expect(server.requestLines).not.toContain('DELETE /account');
@@ -47,7 +43,7 @@ test('another word sends no request', async () => {
 test('a wrong password is shown under its field', async () => {
   await openDeleteAccount();
 
-  submitDeletion('DELETE', 'wrong-password');
+  await submitDeletion('DELETE', 'wrong-password');
 
   expect(
     await screen.findByText('This password is incorrect'),
@@ -58,7 +54,7 @@ test('an unreachable server refuses the deletion with a message', async () => {
   const server = await openDeleteAccount();
   server.isOffline = true;
 
-  submitDeletion('DELETE');
+  await submitDeletion('DELETE');
 
   expect(
     await screen.findByText(/^Your account can’t be deleted/),

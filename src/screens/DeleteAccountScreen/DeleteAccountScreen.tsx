@@ -11,7 +11,7 @@ import {selectProfile} from '@store/householdSelectors';
 import {deleteAccount} from '@sync/accountThunks';
 import {AccountField} from '../shared/account/AccountField';
 import {SubmitButton} from '../shared/account/SubmitButton';
-import {useAccountForm} from '../shared/account/useAccountForm';
+import {useRequestForm} from '../shared/account/useRequestForm';
 import {useAccountSchemas} from '../shared/account/useAccountSchemas';
 
 /** The same in every language. */
@@ -24,7 +24,7 @@ export function DeleteAccountScreen(): ReactElement {
   const {email} = useAppSelector(selectProfile);
   const schemas = useAccountSchemas();
   const word = CONFIRMATION_WORD;
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: z.object({
       confirmation: z
         .string()

@@ -8,7 +8,7 @@ import {requestCode} from '@sync/codeThunks';
 import {AccountField} from '../shared/account/AccountField';
 import {IntroCard} from '../shared/account/IntroCard';
 import {SubmitButton} from '../shared/account/SubmitButton';
-import {useAccountForm} from '../shared/account/useAccountForm';
+import {useRequestForm} from '../shared/account/useRequestForm';
 import {useAccountSchemas} from '../shared/account/useAccountSchemas';
 
 export function ForgotPasswordScreen({
@@ -18,7 +18,7 @@ export function ForgotPasswordScreen({
   const {t} = useTranslation('account');
   const dispatch = useAppDispatch();
   const schemas = useAccountSchemas();
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: z.object({email: schemas.email}),
     defaultValues: {email: route.params.email},
     async sendValues({email}) {

@@ -1,10 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {FakeServer} from '@dev/fakeServer/FakeServer';
-import {
-  launchSignedOut,
-  pressButton,
-  typeText,
-} from '@dev/testing/accountFixture';
+import {launchSignedOut} from '@dev/testing/accountFixture';
+import {pressButton, typeText} from '@dev/testing/entryActions';
 import {launchApp} from '@dev/testing/renderApp';
 
 const EMAIL = 'home@example.com';
@@ -13,17 +10,17 @@ async function openResetScreen() {
   const server = new FakeServer();
   server.createAccount('old-password', {email: EMAIL, onboardingDone: true});
   const services = await launchSignedOut(server);
-  typeText('Email', EMAIL);
-  pressButton('Forgot password');
-  pressButton('Send code');
+  await typeText('Email', EMAIL);
+  await pressButton('Forgot password');
+  await pressButton('Send code');
   await screen.findByLabelText('6-digit code');
   return {server, services};
 }
 
-function submitReset(code) {
-  typeText('6-digit code', code);
-  typeText('New password', 'new-password');
-  pressButton('Save and sign in');
+async function submitReset(code) {
+  await typeText('6-digit code', code);
+  await typeText('New password', 'new-password');
+  await pressButton('Save and sign in');
 }
 
 test('the code and a new password sign in, also after a restart', async () => {
@@ -31,7 +28,7 @@ test('the code and a new password sign in, also after a restart', async () => {
   screen.unmount();
   await launchApp(services);
 
-  submitReset(server.getMailedCode(EMAIL));
+  await submitReset(server.getMailedCode(EMAIL));
 
   expect(await screen.findByRole('tab', {name: 'Stock'})).toBeSelected();
 });
@@ -39,7 +36,7 @@ test('the code and a new password sign in, also after a restart', async () => {
 test('an incomplete code is refused', async () => {
   await openResetScreen();
 
-  submitReset('123');
+  await submitReset('123');
 
   expect(await screen.findByText('Enter all 6 digits')).toBeOnTheScreen();
 });
@@ -48,7 +45,7 @@ test('if only the sign-in fails, Welcome says that the password was changed', as
   const {server} = await openResetScreen();
   server.refusal = {code: 'service_unavailable', pattern: /login/};
 
-  submitReset(server.getMailedCode(EMAIL));
+  await submitReset(server.getMailedCode(EMAIL));
 
   expect(
     await screen.findByText(/^Your password has been changed/),

@@ -10,7 +10,7 @@ import {CodeInput} from '../shared/account/CodeInput';
 import {ResendCode} from '../shared/account/ResendCode';
 import {IntroCard} from '../shared/account/IntroCard';
 import {SubmitButton} from '../shared/account/SubmitButton';
-import {useAccountForm} from '../shared/account/useAccountForm';
+import {useRequestForm} from '../shared/account/useRequestForm';
 import {useAccountSchemas} from '../shared/account/useAccountSchemas';
 
 export function ResetPasswordScreen({
@@ -21,7 +21,7 @@ export function ResetPasswordScreen({
   const {t} = useTranslation('account');
   const dispatch = useAppDispatch();
   const schemas = useAccountSchemas();
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: z.object({code: schemas.code, password: schemas.newPassword}),
     defaultValues: {code: '', password: ''},
     async sendValues(values) {

@@ -1,9 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {
-  launchSignedOut,
-  pressButton,
-  submitSignIn,
-} from '@dev/testing/accountFixture';
+import {launchSignedOut, submitSignIn} from '@dev/testing/accountFixture';
+import {pressButton} from '@dev/testing/entryActions';
 import {buildDailyConsumptions} from '@dev/testing/recordBuilders';
 import {CREDENTIALS, setUpSync} from '@dev/testing/syncFixture';
 
@@ -20,7 +17,7 @@ async function failRestore() {
   const server = await setUpServer();
   server.refusal = {code: 'service_unavailable', pattern: /sync/};
   const services = await launchSignedOut(server);
-  submitSignIn(CREDENTIALS);
+  await submitSignIn(CREDENTIALS);
   await screen.findByText('Can’t reach the server');
   return {server, services};
 }
@@ -36,7 +33,7 @@ test('a second phone shows progress, and no stock before the last page', async (
         : server.fetch(url, init),
   });
 
-  submitSignIn(CREDENTIALS);
+  await submitSignIn(CREDENTIALS);
 
   expect(
     await screen.findByRole('progressbar', {name: 'Restoring 5 of 10'}),
@@ -48,7 +45,7 @@ test('a failed restore can be retried', async () => {
   const {server} = await failRestore();
   server.refusal = null;
 
-  pressButton('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByRole('tab', {name: 'Stock'})).toBeSelected();
 });

@@ -1,10 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {FakeServer} from '@dev/fakeServer/FakeServer';
-import {
-  launchSignedOut,
-  pressButton,
-  typeText,
-} from '@dev/testing/accountFixture';
+import {launchSignedOut} from '@dev/testing/accountFixture';
+import {pressButton, typeText} from '@dev/testing/entryActions';
 import {launchApp} from '@dev/testing/renderApp';
 
 const EMAIL = 'new@example.com';
@@ -13,11 +10,11 @@ const CODE_LABEL = '6-digit code';
 async function openCodeScreen() {
   const server = new FakeServer();
   const services = await launchSignedOut(server);
-  typeText('Email', EMAIL);
-  pressButton('Create account');
-  typeText('Password', 'test-password');
-  typeText('Confirm password', 'test-password');
-  pressButton('Create account');
+  await typeText('Email', EMAIL);
+  await pressButton('Create account');
+  await typeText('Password', 'test-password');
+  await typeText('Confirm password', 'test-password');
+  await pressButton('Create account');
   await screen.findByLabelText(CODE_LABEL);
   return {server, services, code: server.getMailedCode(EMAIL)};
 }
@@ -36,16 +33,16 @@ test.each([
 ])('%s submits itself and opens onboarding', async (_name, formatCode) => {
   const {code} = await openCodeScreen();
 
-  typeText(CODE_LABEL, formatCode(code));
+  await typeText(CODE_LABEL, formatCode(code));
 
   expect(await screen.findByText('Step 1 of 3')).toBeOnTheScreen();
 });
 
 test('a code pasted after typed digits replaces them', async () => {
   const {code} = await openCodeScreen();
-  typeText(CODE_LABEL, '12');
+  await typeText(CODE_LABEL, '12');
 
-  typeText(CODE_LABEL, `12${code}`);
+  await typeText(CODE_LABEL, `12${code}`);
 
   expect(await screen.findByText('Step 1 of 3')).toBeOnTheScreen();
 });
@@ -57,7 +54,7 @@ test.each([
   const {server, code} = await openCodeScreen();
   server.refusal = {code: failureCode};
 
-  typeText(CODE_LABEL, code);
+  await typeText(CODE_LABEL, code);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
@@ -76,7 +73,7 @@ test('a new code can be requested after the countdown', async () => {
   services.clock.advanceTime(30_000);
   await screen.findByText('Send a new code', {}, {timeout: 5000});
 
-  pressButton('Send a new code');
+  await pressButton('Send a new code');
 
   expect(await screen.findByText('Send a new code in 30 s')).toBeOnTheScreen();
   expect(server.requestLines).toContain('POST /auth/resend');
@@ -84,7 +81,7 @@ test('a new code can be requested after the countdown', async () => {
 
 test('after Back, a restart opens Welcome', async () => {
   const {services} = await openCodeScreen();
-  pressButton('Back');
+  await pressButton('Back');
 
   await restartApp(services);
 

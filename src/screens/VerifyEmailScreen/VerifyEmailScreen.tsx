@@ -9,7 +9,7 @@ import {CodeInput} from '../shared/account/CodeInput';
 import {ResendCode} from '../shared/account/ResendCode';
 import {IntroCard} from '../shared/account/IntroCard';
 import {SubmitButton} from '../shared/account/SubmitButton';
-import {useAccountForm} from '../shared/account/useAccountForm';
+import {useRequestForm} from '../shared/account/useRequestForm';
 import {useAccountSchemas} from '../shared/account/useAccountSchemas';
 
 export function VerifyEmailScreen({
@@ -20,7 +20,7 @@ export function VerifyEmailScreen({
   const {t} = useTranslation('account');
   const dispatch = useAppDispatch();
   const schemas = useAccountSchemas();
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: z.object({code: schemas.code}),
     defaultValues: {code: ''},
     sendValues: ({code}) =>

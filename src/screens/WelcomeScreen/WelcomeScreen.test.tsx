@@ -1,6 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {FakeServer} from '@dev/fakeServer/FakeServer';
 import {launchSignedOut, submitSignIn} from '@dev/testing/accountFixture';
+import {HeldNetwork} from '@dev/testing/HeldNetwork';
 import {launchApp} from '@dev/testing/renderApp';
 import {CREDENTIALS} from '@dev/testing/syncFixture';
 
@@ -16,7 +17,7 @@ async function openWelcome(profile = {onboardingDone: true}) {
 test('an email with capitals and spaces signs in', async () => {
   await openWelcome();
 
-  submitSignIn({...CREDENTIALS, email: ' Home@Example.com '});
+  await submitSignIn({...CREDENTIALS, email: ' Home@Example.com '});
 
   expect(await screen.findByRole('tab', {name: 'Stock'})).toBeSelected();
 });
@@ -24,7 +25,7 @@ test('an email with capitals and spaces signs in', async () => {
 test('an account without finished onboarding opens it', async () => {
   await openWelcome({onboardingDone: false});
 
-  submitSignIn(CREDENTIALS);
+  await submitSignIn(CREDENTIALS);
 
   expect(await screen.findByText('Step 1 of 3')).toBeOnTheScreen();
 });
@@ -37,7 +38,7 @@ test.each([
 ])('%j shows "%s"', async (values, message) => {
   await openWelcome();
 
-  submitSignIn({...CREDENTIALS, ...values});
+  await submitSignIn({...CREDENTIALS, ...values});
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
@@ -49,26 +50,28 @@ test.each([
   const {server} = await openWelcome();
   server.refusal = {code};
 
-  submitSignIn(CREDENTIALS);
+  await submitSignIn(CREDENTIALS);
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 test('the return key during a sign-in sends no second request', async () => {
-  const {server} = await openWelcome();
+  const server = new FakeServer();
+  const network = new HeldNetwork(server.fetch);
+  await launchSignedOut(network);
+  await submitSignIn(CREDENTIALS);
 
-  submitSignIn(CREDENTIALS);
-  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Password'), 'submitEditing'),
+  );
+  await act(() => network.deliverAllMessages());
 
-  await screen.findByRole('tab', {name: 'Stock'});
-  expect(
-    server.requestLines.filter(line => line.includes('login')),
-  ).toHaveLength(1);
+  expect(server.requestLines).toEqual(['POST /auth/login']);
 });
 
 test('an expired session returns here with a notice and the email', async () => {
   const {server, services} = await openWelcome();
-  submitSignIn(CREDENTIALS);
+  await submitSignIn(CREDENTIALS);
   await screen.findByRole('tab', {name: 'Stock'});
   server.revokeAllSessions();
 

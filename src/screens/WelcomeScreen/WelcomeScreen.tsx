@@ -14,7 +14,7 @@ import {SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 import {AccountField} from '../shared/account/AccountField';
 import {SubmitButton} from '../shared/account/SubmitButton';
-import {useAccountForm} from '../shared/account/useAccountForm';
+import {useRequestForm} from '../shared/account/useRequestForm';
 import {useAccountSchemas} from '../shared/account/useAccountSchemas';
 import {WelcomeHero} from './partials/WelcomeHero';
 
@@ -30,7 +30,7 @@ export function WelcomeScreen({
   const dispatch = useAppDispatch();
   const {notice, email = ''} = useAppSelector(state => state.session);
   const schemas = useAccountSchemas();
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: z.object({
       email: schemas.email,
       password: schemas.existingPassword,
@@ -40,7 +40,7 @@ export function WelcomeScreen({
     fieldsByCode: {invalid_credentials: 'password'},
   });
 
-  function openScreen(name: 'CreateAccount' | 'ForgotPassword'): void {
+  function openScreen(name: 'Register' | 'ForgotPassword'): void {
     navigation.navigate(name, {email: form.getValues('email')});
   }
 
@@ -85,7 +85,7 @@ export function WelcomeScreen({
           <Button
             variant="secondary"
             label={t('createAccount.title')}
-            onPress={() => openScreen('CreateAccount')}
+            onPress={() => openScreen('Register')}
           />
         </View>
       </KeyboardAwareScrollView>

@@ -1,9 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {
-  launchSignedOut,
-  pressButton,
-  submitSignIn,
-} from '@dev/testing/accountFixture';
+import {launchSignedOut, submitSignIn} from '@dev/testing/accountFixture';
+import {pressButton} from '@dev/testing/entryActions';
 import {buildDailyConsumptions} from '@dev/testing/recordBuilders';
 import {renderApp} from '@dev/testing/renderApp';
 import {CREDENTIALS, setUpSync} from '@dev/testing/syncFixture';
@@ -12,9 +9,9 @@ const PENDING_ENTRIES = buildDailyConsumptions('2027-01-10', 3, {
   syncState: 'pending',
 });
 
-function openDialog() {
+async function openDialog() {
   fireEvent.press(screen.getByRole('tab', {name: 'Settings'}));
-  pressButton('Sign out');
+  await pressButton('Sign out');
 }
 
 function confirmDialog() {
@@ -25,12 +22,12 @@ test('the dialog syncs a waiting change first', async () => {
   const {server, phone} = await setUpSync();
   await phone.stop();
   await launchSignedOut(server);
-  submitSignIn(CREDENTIALS);
+  await submitSignIn(CREDENTIALS);
   fireEvent.press(await screen.findByRole('tab', {name: 'Settings'}));
-  pressButton(/^Weight unit/);
+  await pressButton(/^Weight unit/);
   fireEvent.press(screen.getByRole('radio', {name: /Pounds/}));
 
-  pressButton('Sign out');
+  await pressButton('Sign out');
 
   expect(
     await screen.findByText(/^Your records are backed up/),
@@ -41,7 +38,7 @@ test('the dialog syncs a waiting change first', async () => {
 test('the dialog says how many changes stay on the phone', async () => {
   await renderApp({records: PENDING_ENTRIES});
 
-  openDialog();
+  await openDialog();
 
   expect(
     await screen.findByText(/^3 changes aren’t backed up yet/),
@@ -50,7 +47,7 @@ test('the dialog says how many changes stay on the phone', async () => {
 
 test('confirming without a server returns to Welcome', async () => {
   await renderApp({records: PENDING_ENTRIES});
-  openDialog();
+  await openDialog();
   await screen.findByText(/^3 changes/);
 
   confirmDialog();

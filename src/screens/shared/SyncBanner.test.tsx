@@ -1,10 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FakeConnectivity} from '@dev/fakes/FakeConnectivity';
-import {
-  launchSignedOut,
-  pressButton,
-  submitSignIn,
-} from '@dev/testing/accountFixture';
+import {launchSignedOut, submitSignIn} from '@dev/testing/accountFixture';
+import {pressButton} from '@dev/testing/entryActions';
 import {
   buildConsumption,
   buildPurchase,
@@ -23,7 +20,7 @@ async function openSyncedStock() {
   await phone.sync();
   await phone.stop();
   const services = await launchSignedOut(server);
-  submitSignIn(CREDENTIALS);
+  await submitSignIn(CREDENTIALS);
   await screen.findByText('Backed up');
   return {server, services};
 }
@@ -31,7 +28,7 @@ async function openSyncedStock() {
 async function logRefusedBag() {
   const {server} = await openSyncedStock();
   server.refusal = {code: 'validation_failed', pattern: /^PUT/};
-  pressButton(/1 bag burned/);
+  await pressButton(/1 bag burned/);
   await screen.findByText(REFUSAL_REASON);
   return server;
 }
@@ -53,7 +50,7 @@ test('the banner retries a refused entry', async () => {
   const server = await logRefusedBag();
   server.refusal = null;
 
-  pressButton('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('Backed up')).toBeOnTheScreen();
 });
@@ -62,7 +59,7 @@ test("an entry's icon retries it, and gives the reason if it fails again", async
   await logRefusedBag();
   fireEvent.press(screen.getByRole('tab', {name: 'History'}));
 
-  pressButton(/Retry sync/);
+  await pressButton(/Retry sync/);
 
   expect(
     await screen.findByText(/^Not backed up\. The server didn’t accept/),
@@ -72,11 +69,11 @@ test("an entry's icon retries it, and gives the reason if it fails again", async
 test('a failed write is shown until a retry succeeds', async () => {
   const {services} = await openSyncedStock();
   services.keyValueStorage.writeError = new Error('Disk full');
-  pressButton(/1 bag burned/);
+  await pressButton(/1 bag burned/);
   await screen.findByText(/couldn’t be saved on this phone/);
   services.keyValueStorage.writeError = null;
 
-  pressButton('Try again');
+  await pressButton('Try again');
 
   await waitFor(() =>
     expect(screen.queryByText(/couldn’t be saved on this phone/)).toBeNull(),
@@ -86,7 +83,7 @@ test('a failed write is shown until a retry succeeds', async () => {
 test('the notice about damaged records can be dismissed', async () => {
   await renderApp({settings: {hasUnreadableData: true}});
 
-  pressButton('Got it');
+  await pressButton('Got it');
 
   await waitFor(() => expect(screen.queryByText(/damaged/)).toBeNull());
 });

@@ -7,7 +7,6 @@ import {flushStorage, updateLocalSettings} from '@store/storageThunks';
 import {
   selectConnectionProblem,
   selectFailedRecords,
-  selectPendingCount,
 } from '@store/syncSelectors';
 import {retryFailedRecords, syncNow} from '@sync/syncThunks';
 import {describeSyncFailure} from './describeSyncFailure';
@@ -28,7 +27,6 @@ export function SyncBanner(): ReactElement {
   const firstFailure = useAppSelector(
     state => selectFailedRecords(state)[0]?.syncFailure,
   );
-  const hasPending = useAppSelector(state => selectPendingCount(state) > 0);
   const problem = useAppSelector(selectConnectionProblem);
   const progress = useAppSelector(state => state.sync.progress);
   const label = translateCommon('actions.retry');
@@ -64,7 +62,7 @@ export function SyncBanner(): ReactElement {
       {problem === 'offline' && (
         <Notice icon="cloud-off-outline" message={t('banner.offline')} />
       )}
-      {problem === 'unreachable' && hasPending && (
+      {problem === 'unreachable' && (
         <Notice
           icon="cloud-alert-outline"
           message={t('banner.unreachable')}

@@ -16,7 +16,6 @@ const ICONS_BY_STATUS: Record<BackupStatus, IconName> = {
   backedUp: 'cloud-check-outline',
   syncing: 'cloud-sync-outline',
   waiting: 'cloud-upload-outline',
-  unreachable: 'cloud-alert-outline',
 };
 
 /** The quiet backup status beside a tab's title. */

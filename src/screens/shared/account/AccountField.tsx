@@ -3,7 +3,7 @@ import {useController, type Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {TextField, type TextFieldProps} from '@components/molecules/TextField';
 import {PASSWORD_LENGTH} from '@domain/limits';
-import type {AccountForm, TextValues} from './useAccountForm';
+import type {RequestForm, TextValues} from './useRequestForm';
 
 /** The keyboard, and the hints that password managers read. */
 const INPUT_PROPS_BY_TYPE = {
@@ -28,7 +28,7 @@ const INPUT_PROPS_BY_TYPE = {
 } satisfies Record<string, Partial<TextFieldProps>>;
 
 interface AccountFieldProps<Values extends TextValues> {
-  form: AccountForm<Values>;
+  form: RequestForm<Values>;
   name: Path<Values>;
   type: keyof typeof INPUT_PROPS_BY_TYPE;
   label: string;

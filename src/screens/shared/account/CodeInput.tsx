@@ -8,10 +8,10 @@ import {Text} from '@components/atoms/Text';
 import {CODE_LENGTH} from '@domain/limits';
 import {RADII, SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
-import type {AccountForm, TextValues} from './useAccountForm';
+import type {RequestForm, TextValues} from './useRequestForm';
 
 interface CodeInputProps<Values extends TextValues> {
-  form: AccountForm<Values>;
+  form: RequestForm<Values>;
   name: Path<Values>;
   onComplete: () => void;
 }

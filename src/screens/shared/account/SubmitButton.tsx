@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {Button, type ButtonVariant} from '@components/atoms/Button';
 import {Notice} from '@components/molecules/Notice';
-import type {AccountForm, TextValues} from './useAccountForm';
+import type {RequestForm, TextValues} from './useRequestForm';
 
 interface SubmitButtonProps {
   form: Pick<
-    AccountForm<TextValues>,
+    RequestForm<TextValues>,
     'submit' | 'isSubmitting' | 'requestError'
   >;
   label: string;

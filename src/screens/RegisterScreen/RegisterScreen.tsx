@@ -9,18 +9,18 @@ import {registerAccount} from '@sync/codeThunks';
 import {AccountField} from '../shared/account/AccountField';
 import {IntroCard} from '../shared/account/IntroCard';
 import {SubmitButton} from '../shared/account/SubmitButton';
-import {useAccountForm} from '../shared/account/useAccountForm';
+import {useRequestForm} from '../shared/account/useRequestForm';
 import {useAccountSchemas} from '../shared/account/useAccountSchemas';
 
-export function CreateAccountScreen({
+export function RegisterScreen({
   navigation,
   route,
-}: AccountScreenProps<'CreateAccount'>): ReactElement {
+}: AccountScreenProps<'Register'>): ReactElement {
   const {t} = useTranslation('account');
   const {language} = useFormatter();
   const dispatch = useAppDispatch();
   const schemas = useAccountSchemas();
-  const form = useAccountForm({
+  const form = useRequestForm({
     schema: z
       .object({
         email: schemas.email,

@@ -1,10 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {FakeServer} from '@dev/fakeServer/FakeServer';
-import {
-  launchSignedOut,
-  pressButton,
-  typeText,
-} from '@dev/testing/accountFixture';
+import {launchSignedOut} from '@dev/testing/accountFixture';
+import {pressButton, typeText} from '@dev/testing/entryActions';
 
 test.each([
   ['1234567', '1234567', 'Use at least 8 characters'],
@@ -15,12 +12,12 @@ test.each([
   async (password, confirmation, message) => {
     const server = new FakeServer();
     await launchSignedOut(server);
-    pressButton('Create account');
-    typeText('Email', 'home@example.com');
-    typeText('Password', password);
-    typeText('Confirm password', confirmation);
+    await pressButton('Create account');
+    await typeText('Email', 'home@example.com');
+    await typeText('Password', password);
+    await typeText('Confirm password', confirmation);
 
-    pressButton('Create account');
+    await pressButton('Create account');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(server.requestLines).toEqual([]);

@@ -13,7 +13,7 @@ import {describeRequestFailure} from './describeRequestFailure';
 
 export type TextValues = Record<string, string>;
 
-interface AccountFormOptions<Values extends TextValues> {
+interface RequestFormOptions<Values extends TextValues> {
   schema: z.ZodType<Values, Values>;
   defaultValues: DefaultValues<Values>;
   sendValues: (values: Values) => Promise<unknown>;
@@ -22,7 +22,7 @@ interface AccountFormOptions<Values extends TextValues> {
   unreachableMessage?: string;
 }
 
-export interface AccountForm<Values extends TextValues> extends UseFormReturn<
+export interface RequestForm<Values extends TextValues> extends UseFormReturn<
   Values,
   unknown,
   Values
@@ -33,13 +33,13 @@ export interface AccountForm<Values extends TextValues> extends UseFormReturn<
 }
 
 /** A form whose submission is one request to the server. */
-export function useAccountForm<Values extends TextValues>({
+export function useRequestForm<Values extends TextValues>({
   schema,
   defaultValues,
   sendValues,
   fieldsByCode = {},
   unreachableMessage,
-}: AccountFormOptions<Values>): AccountForm<Values> {
+}: RequestFormOptions<Values>): RequestForm<Values> {
   const {t} = useTranslation('account');
   const form = useForm<Values, unknown, Values>({
     resolver: zodResolver(schema),
