@@ -92,6 +92,10 @@
         background: light-dark(#111a4a, #f6d9a0);
         color: light-dark(#fff, #111a4a);
       }
+      /* A multiline TextInput grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -1,7 +1,7 @@
-import {SIZES} from '@theme/metrics';
+import {SPACING} from '@theme/metrics';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {FieldError} from '../atoms/FieldError';
 import {Icon, type IconName} from '../atoms/Icon';
 import {Input, type NativeInputProps} from '../atoms/Input';
@@ -14,7 +14,9 @@ interface InputRowProps extends NativeInputProps {
   error?: string;
 }
 
-/** A list row whose value is typed inline. The placeholder defaults to "Optional". */
+const MAX_INLINE_CHARACTER_COUNT = 18;
+
+/** A list row whose value is typed inline, and moves below the label when it is long. The placeholder defaults to "Optional". */
 export function InputRow({
   label,
   icon,
@@ -22,11 +24,14 @@ export function InputRow({
   ...inputProps
 }: InputRowProps): ReactElement {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
+  const characterCount = inputProps.value?.length ?? 0;
+  const isLong = characterCount * fontScale > MAX_INLINE_CHARACTER_COUNT;
   return (
     <View>
       <View style={rowStyles.row}>
         <Icon name={icon} color="secondaryText" />
-        <View style={rowStyles.content}>
+        <View style={[rowStyles.content, isLong && rowStyles.padded]}>
           <Text aria-hidden variant="row" style={rowStyles.text}>
             {label}
           </Text>
@@ -35,8 +40,11 @@ export function InputRow({
             variant="body"
             placeholder={t('controls.optional')}
             returnKeyType="done"
+            multiline
+            scrollEnabled={false}
+            submitBehavior="blurAndSubmit"
             {...inputProps}
-            style={styles.input}
+            style={isLong ? styles.longInput : styles.input}
           />
         </View>
       </View>
@@ -49,7 +57,8 @@ const styles = StyleSheet.create({
   input: {
     flexGrow: 1,
     flexBasis: 110,
-    minHeight: SIZES.row,
+    paddingVertical: SPACING.gutter,
     textAlign: 'right',
   },
+  longInput: {flexBasis: '100%', paddingVertical: SPACING.tiny},
 });

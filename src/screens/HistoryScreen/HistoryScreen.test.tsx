@@ -35,7 +35,7 @@ async function renderHistory(records = RECORDS) {
 function listSentences() {
   return screen
     .queryAllByTestId('history-entry')
-    .map(row => row.props['aria-label'] ?? row.props.accessibilityLabel);
+    .map(row => row.props.accessibilityLabel);
 }
 
 function listVerbs() {

@@ -6,10 +6,9 @@ import {useAppSelector} from '@store/hooks';
 import {selectLocationsById, selectToday} from '@store/householdSelectors';
 import {RADII, SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
-import {memo, type ReactElement} from 'react';
+import {memo, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Pressable} from 'react-native-gesture-handler';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {SyncStateIcon} from '../../shared/SyncStateIcon';
 import {useDeleteEntry} from '../../shared/useDeleteEntry';
 import {mapEntryToRowText} from '../mappers';
@@ -45,6 +44,15 @@ export const EntryRow = memo(function EntryRow({
     locationsById: useAppSelector(selectLocationsById),
   });
   const surface = {backgroundColor: colors.surface};
+  const hasSwiped = useRef(false);
+
+  /** A swipe with a mouse ends in a press too. */
+  function openEntry(): void {
+    if (!hasSwiped.current) {
+      navigation.navigate(FORM_ROUTES[entry.kind], {entryId: entry.id});
+    }
+  }
+
   return (
     <View
       style={[
@@ -58,9 +66,13 @@ export const EntryRow = memo(function EntryRow({
           <Divider />
         </View>
       )}
-      <SwipeToDelete onDelete={() => deleteEntry(entry.id)}>
+      <SwipeToDelete
+        onCancel={() => {
+          hasSwiped.current = true;
+        }}
+        onDelete={() => deleteEntry(entry.id)}>
         <View style={[styles.row, surface]}>
-          {/* Unlike React Native's, this Pressable is cancelled by the swipe. */}
+          {/* Gesture Handler's Pressable has no accessibility actions on iOS. */}
           <Pressable
             role="button"
             testID="history-entry"
@@ -74,10 +86,14 @@ export const EntryRow = memo(function EntryRow({
                 deleteEntry(entry.id);
               }
             }}
-            onPress={() =>
-              navigation.navigate(FORM_ROUTES[entry.kind], {entryId: entry.id})
-            }
-            style={({pressed}) => [styles.target, pressed && styles.pressed]}>
+            onPressIn={() => {
+              hasSwiped.current = false;
+            }}
+            onPress={openEntry}
+            style={({pressed}) => [
+              styles.target,
+              pressed && {backgroundColor: colors.background},
+            ]}>
             <EntrySummary entry={entry} text={text} />
           </Pressable>
           {entry.syncState === 'failed' && (
@@ -104,6 +120,5 @@ const styles = StyleSheet.create({
   divider: {paddingHorizontal: SPACING.gutter},
   row: {flexDirection: 'row', alignItems: 'center'},
   target: {flex: 1},
-  pressed: {opacity: 0.65},
   retryButton: {marginLeft: -SPACING.gap, marginRight: SPACING.tiny},
 });

@@ -12,6 +12,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 interface SwipeToDeleteProps {
+  /** The swipe was released short of deleting. */
+  onCancel: () => void;
   onDelete: () => void;
   children: ReactNode;
 }
@@ -49,6 +51,7 @@ function renderDeleteBackground(progress: SharedValue<number>): ReactElement {
 
 /** Deletes on release, so a row never rests in the open position. */
 export function SwipeToDelete({
+  onCancel,
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactElement {
@@ -60,6 +63,7 @@ export function SwipeToDelete({
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={renderDeleteBackground}
+      onSwipeableWillClose={onCancel}
       onSwipeableWillOpen={() => {
         setDeleteCount(deleteCount + 1);
         onDelete();
