@@ -56,11 +56,13 @@ it('warns when the source holds fewer bags', async () => {
   ).toBeOnTheScreen();
 });
 
-it('leads to Settings when there is one location', async () => {
-  await openForm([GARAGE]);
-  await pressButton('Open Settings');
+it('has the user add a second location, then moves bags to it', async () => {
+  await openForm([GARAGE, buildPurchase('2026-10-01')]);
+  await pressButton('Add a location');
+  await typeText('Name', 'Shed');
+  await pressButton(/^Save/);
 
-  expect(screen.getByRole('tab', {name: 'Settings'})).toBeSelected();
+  expect(screen.getByRole('radio', {name: /^To Shed/})).toBeChecked();
 });
 
 it('edits a move to a location that is now archived', async () => {

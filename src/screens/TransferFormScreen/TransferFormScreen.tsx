@@ -1,8 +1,11 @@
+import {Button} from '@components/atoms/Button';
 import {Card} from '@components/atoms/Card';
 import {Divider} from '@components/atoms/Divider';
 import {NUMBER_LIMITS} from '@domain/limits';
 import type {HouseholdParamList} from '@navigation/routes';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {selectSuggestedMove} from '@store/entrySelectors';
+import {useAppSelector} from '@store/hooks';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BagsField} from '../shared/entryForm/BagsField';
@@ -15,21 +18,18 @@ import {useTransferFormScreen} from './useTransferFormScreen';
 
 const LIMITS = NUMBER_LIMITS.transferBags;
 
-export function TransferFormScreen({
-  route: {params},
-}: NativeStackScreenProps<HouseholdParamList, 'TransferForm'>): ReactElement {
+function TransferForm({
+  params,
+}: {
+  params: HouseholdParamList['TransferForm'];
+}): ReactElement {
   const {t} = useTranslation('entries');
-  const {entryForm, hasDestination, keepLocationsDistinct} =
-    useTransferFormScreen(params);
+  const {entryForm, keepLocationsDistinct} = useTransferFormScreen(params);
   const {entry} = entryForm;
-  const title = t(params?.entryId ? 'transfer.editTitle' : 'transfer.addTitle');
-  if (!hasDestination) {
-    return <UnavailableForm title={title} cause="oneLocation" />;
-  }
   return (
     <EntryFormLayout
       entryForm={entryForm}
-      title={title}
+      title={t(params?.entryId ? 'transfer.editTitle' : 'transfer.addTitle')}
       saveLabel={t('transfer.save')}>
       <BagsField
         label={t('transfer.bags')}
@@ -53,5 +53,26 @@ export function TransferFormScreen({
       <BelowZeroWarning limits={LIMITS} entry={entry} />
       <DetailsCard entry={entry} />
     </EntryFormLayout>
+  );
+}
+
+/** The form mounts once there is a destination, so that its defaults include a location that was just added. */
+export function TransferFormScreen({
+  navigation,
+  route: {params},
+}: NativeStackScreenProps<HouseholdParamList, 'TransferForm'>): ReactElement {
+  const {t} = useTranslation('entries');
+  const move = useAppSelector(state =>
+    selectSuggestedMove(state, params?.locationId),
+  );
+  return move || params?.entryId ? (
+    <TransferForm params={params} />
+  ) : (
+    <UnavailableForm title={t('transfer.addTitle')} cause="oneLocation">
+      <Button
+        label={t('transfer.addLocation')}
+        onPress={() => navigation.navigate('LocationForm')}
+      />
+    </UnavailableForm>
   );
 }

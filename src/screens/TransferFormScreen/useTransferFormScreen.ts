@@ -22,7 +22,6 @@ interface TransferValues extends EntryValues {
 
 interface TransferFormModel {
   entryForm: EntryForm<TransferValues>;
-  hasDestination: boolean;
   /** Call before the field `name` changes. Selecting the other field's location swaps the two. */
   keepLocationsDistinct: (name: LocationFieldName, selectedId: string) => void;
 }
@@ -63,7 +62,6 @@ export function useTransferFormScreen(
 
   return {
     entryForm,
-    hasDestination: move !== null,
     keepLocationsDistinct(name, selectedId) {
       const otherName = name === 'locationId' ? 'toLocationId' : 'locationId';
       if (getValues(otherName) === selectedId) {

@@ -1,20 +1,22 @@
-import {Button} from '@components/atoms/Button';
 import {Card} from '@components/atoms/Card';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {StackScreen} from '@components/templates/StackScreen';
-import {StackActions, useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 interface UnavailableFormProps {
   title: string;
   cause: 'deleted' | 'oneLocation';
+  /** Buttons. */
+  children?: ReactNode;
 }
 
 /** Replaces a form that cannot be filled in, and says why. */
 export function UnavailableForm({
   title,
   cause,
+  children,
 }: UnavailableFormProps): ReactElement {
   const {t} = useTranslation('entries');
   const navigation = useNavigation();
@@ -24,16 +26,7 @@ export function UnavailableForm({
         <EmptyState
           title={t(`unavailable.${cause}.title`)}
           message={t(`unavailable.${cause}.message`)}>
-          {cause === 'oneLocation' && (
-            <Button
-              label={t('unavailable.openSettings')}
-              onPress={() =>
-                navigation.dispatch(
-                  StackActions.popTo('Tabs', {screen: 'Settings'}),
-                )
-              }
-            />
-          )}
+          {children}
         </EmptyState>
       </Card>
     </StackScreen>
