@@ -5,6 +5,14 @@ import type {ImportSettings} from './types';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 
+/** A file has wall-clock times, and spreadsheets drop the seconds when they save it again. */
+function getLocalMinute(time: number): number {
+  return (
+    Math.floor(time / MILLISECONDS_PER_MINUTE) -
+    new Date(time).getTimezoneOffset()
+  );
+}
+
 /**
  * Returns a function that tells whether the household already has an entry.
  * Each existing entry matches once, so two identical rows need two entries.
@@ -20,13 +28,7 @@ export function createDuplicateMatcher(
   const hasBagTypes = (mapping.bagType ?? bagTypeId) !== undefined;
   const hasWeights = mapping.bagWeight !== undefined;
   const hasPrices = (mapping.totalPrice ?? mapping.bagPrice) !== undefined;
-
-  function getDateKey(time: number): number {
-    // Spreadsheets drop the seconds when they save a file again.
-    return hasTimes
-      ? Math.floor(time / MILLISECONDS_PER_MINUTE)
-      : getLocalDay(time);
-  }
+  const getDateKey = hasTimes ? getLocalMinute : getLocalDay;
 
   function getKey(entry: EntryFields, time: number): string {
     const isPurchase = entry.kind === 'purchase';

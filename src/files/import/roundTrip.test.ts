@@ -12,6 +12,7 @@ import {
   buildPurchase,
   buildTransfer,
 } from '@dev/testing/recordBuilders';
+import {setTimeZone} from '@dev/testing/setTimeZone';
 import {getLocalDate} from '@domain/calendar';
 import {getDefaultBagType} from '@domain/catalog';
 import {filterByKind} from '@domain/entries';
@@ -205,4 +206,15 @@ describe.each(LANGUAGES)('an export in %s', language => {
       }),
       PARAMETERS,
     ));
+});
+
+it('recognizes an entry from the hour that repeats when summer time ends', async () => {
+  setTimeZone('Europe/Paris');
+  const household = buildHousehold([
+    buildConsumption('2026-10-25', {at: '2026-10-25T01:30:00.000Z'}),
+  ]);
+
+  expect(
+    (await planCsv(exportCsv(household, 'fr'), {household})).duplicateCount,
+  ).toBe(1);
 });
