@@ -13,7 +13,6 @@ import {listDrafts, planImport} from '@files/import/planImport';
 import {readSheet} from '@files/import/readSheet';
 import {resolveSettings, type Question} from '@files/import/resolveSettings';
 import type {ImportSettings, Sheet} from '@files/import/types';
-import {createFormatter} from '@i18n/formatter';
 import type {PickedDocument} from '@services/services';
 import type {RootState} from '@store/createStore';
 import {selectForecast} from '@store/forecastSelectors';
@@ -28,6 +27,7 @@ import {
 import {createFakeServices} from '../fakes/createFakeServices';
 import {FakeClock} from '../fakes/FakeClock';
 import {SetupError} from '../SetupError';
+import {createEnglishFormatter} from '../testing/createEnglishFormatter';
 import {openTestStore} from '../testing/openTestStore';
 import {
   buildBagType,
@@ -36,13 +36,7 @@ import {
 } from '../testing/recordBuilders';
 import type {ReportOptions} from './parseArguments';
 
-const formatter = createFormatter({
-  language: 'en',
-  deviceLanguageTags: [],
-  uses24HourClock: true,
-  currency: 'EUR',
-  weightUnit: 'kg',
-});
+const formatter = createEnglishFormatter();
 
 function ignoreProgress(): void {}
 

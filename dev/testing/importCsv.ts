@@ -10,9 +10,9 @@ import {
 import {readSheet} from '@files/import/readSheet';
 import {resolveSettings} from '@files/import/resolveSettings';
 import type {ImportSettings, Sheet} from '@files/import/types';
-import {createFormatter} from '@i18n/formatter';
 import {FakeClock} from '../fakes/FakeClock';
 import {completeHousehold} from './completeHousehold';
+import {createEnglishFormatter} from './createEnglishFormatter';
 import {createSequentialId} from './recordBuilders';
 
 interface PlanOptions {
@@ -58,13 +58,7 @@ export async function planCsv(
       `Unanswered question: ${JSON.stringify(missingColumn ?? question)}`,
     );
   }
-  const formatter = createFormatter({
-    language: 'en',
-    deviceLanguageTags: [],
-    uses24HourClock: true,
-    currency: 'EUR',
-    weightUnit,
-  });
+  const formatter = createEnglishFormatter(weightUnit);
   return planImport(
     sheet,
     settings,

@@ -127,7 +127,8 @@ export function createRowReader(
     const isZero = QUANTITY_ROLES.some(role => reader.getCell(cells, role));
     const hasKind = reader.getCell(cells, 'kind') !== '';
     return (
-      (hasKind && !isZero) || /[1-9]/.test(reader.getCell(cells, 'totalPrice'))
+      (!isZero && (hasKind || hasPrice(cells))) ||
+      /[1-9]/.test(reader.getCell(cells, 'totalPrice'))
     );
   }
 

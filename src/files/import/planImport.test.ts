@@ -186,6 +186,14 @@ describe('bad lines', () => {
     ).toEqual([{line: 2, code: 'missing', role: 'kind'}]);
   });
 
+  it('refuses a price per bag without bags', async () => {
+    const {errors} = await planCsv(
+      'date,bought,burned,price per bag\n2026-09-20,,,7',
+    );
+
+    expect(errors).toEqual([{line: 2, code: 'missing', role: 'bags'}]);
+  });
+
   it('refuses negative use among positive use', async () => {
     const {errors} = await planCsv(
       'date,burned\n2026-11-20,1\n2026-11-21,1\n2026-11-22,-1',
