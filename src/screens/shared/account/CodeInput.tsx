@@ -65,6 +65,7 @@ export function CodeInput<Values extends TextValues>({
         textContentType="oneTimeCode"
         keyboardAppearance={isDark ? 'dark' : 'light'}
         rootStyle={styles.cells}
+        textInputStyle={styles.input}
         renderCell={({index, symbol, isFocused}) => (
           <View
             key={index}
@@ -89,6 +90,8 @@ export function CodeInput<Values extends TextValues>({
 const styles = StyleSheet.create({
   field: {gap: SPACING.tiny + 2},
   cells: {gap: SPACING.small},
+  // The cells show the digits; the input lies over them to receive taps and pastes.
+  input: {color: 'transparent'},
   cell: {
     flex: 1,
     alignItems: 'center',

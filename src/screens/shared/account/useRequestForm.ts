@@ -59,7 +59,7 @@ export function useRequestForm<Values extends TextValues>({
     }
   }
 
-  async function submit(): Promise<void> {
+  async function submitOnce(): Promise<void> {
     if (!isRequestInFlight.current) {
       isRequestInFlight.current = true;
       await form.handleSubmit(sendOrShowFailure)();
@@ -68,5 +68,10 @@ export function useRequestForm<Values extends TextValues>({
   }
 
   const {isSubmitting, errors} = form.formState;
-  return {...form, submit, isSubmitting, requestError: errors.root?.message};
+  return {
+    ...form,
+    submit: () => void submitOnce(),
+    isSubmitting,
+    requestError: errors.root?.message,
+  };
 }
