@@ -22,6 +22,11 @@ export async function openNewEntry(page: Page, name: string): Promise<void> {
   await page.getByRole('dialog').getByRole('button', {name}).click();
 }
 
+/** Hovering waits until the toast is at rest. It slides in across the tab bar, where it can take a click. */
+function waitForToast(page: Page, message: string): Promise<void> {
+  return page.getByText(message).hover();
+}
+
 export async function addPurchase(
   page: Page,
   bags: string,
@@ -31,6 +36,7 @@ export async function addPurchase(
   await typeText(page, 'Number of bags', bags);
   await typeText(page, 'Total price', totalPrice);
   await pressButton(page, 'Save purchase');
+  await waitForToast(page, 'Purchase saved');
 }
 
 export async function addConsumption(
@@ -42,6 +48,7 @@ export async function addConsumption(
   await typeText(page, 'Bags burned', bags);
   await page.getByRole('radio', {name: locationName}).click();
   await pressButton(page, 'Save consumption');
+  await waitForToast(page, 'Consumption saved');
 }
 
 export function getHistoryEntries(page: Page): Locator {
