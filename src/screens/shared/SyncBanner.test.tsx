@@ -1,4 +1,5 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AppState, RefreshControl} from 'react-native';
 import {FakeConnectivity} from '@dev/fakes/FakeConnectivity';
 import {launchSignedOut, submitSignIn} from '@dev/testing/accountFixture';
 import {pressButton} from '@dev/testing/entryActions';
@@ -15,14 +16,14 @@ const PURCHASE = buildPurchase('2027-01-04', {bags: 66});
 const REFUSAL_REASON = /didn’t accept a date or an amount/;
 
 async function openSyncedStock() {
-  const {server, phone} = await setUpSync();
+  const {server, phone, addPhone} = await setUpSync();
   phone.save(PURCHASE);
   await phone.sync();
   await phone.stop();
   const services = await launchSignedOut(server);
   await submitSignIn(CREDENTIALS);
   await screen.findByText('Backed up');
-  return {server, services};
+  return {server, services, addPhone};
 }
 
 async function logRefusedBag() {
@@ -103,4 +104,29 @@ test('entries whose location and bag type have not arrived crash no tab', async 
   }
 
   expect(await screen.findAllByTestId('history-entry')).toHaveLength(3);
+});
+
+test.each([
+  [
+    'resuming',
+    () =>
+      AppState.addEventListener.mock.calls
+        .filter(([eventName]) => eventName === 'change')
+        .forEach(([, listener]) => listener('active')),
+  ],
+  [
+    'pull-to-refresh',
+    () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh(),
+  ],
+])("%s fetches another phone's entry", async (_name, triggerSync) => {
+  AppState.addEventListener.mockClear();
+  const {addPhone} = await openSyncedStock();
+  const otherPhone = await addPhone();
+  otherPhone.save(buildPurchase('2027-01-05', {bags: 4}));
+  await otherPhone.sync();
+  await otherPhone.stop();
+
+  await act(async () => triggerSync());
+
+  expect(await screen.findAllByText('1,050 kg')).not.toHaveLength(0);
 });
