@@ -77,7 +77,6 @@ export type EntryFields =
 export type RecordFields =
   ProfileFields | BagTypeFields | LocationFields | EntryFields;
 
-export type RecordKind = RecordFields['kind'];
 export type EntryKind = EntryFields['kind'];
 
 export type SyncState = 'pending' | 'synced' | 'failed';

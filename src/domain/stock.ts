@@ -33,7 +33,7 @@ export function forEachStockChange(
   }
 }
 
-export function sumQuantities(quantities: readonly Quantity[]): Quantity {
+function sumQuantities(quantities: readonly Quantity[]): Quantity {
   const sum = {bags: 0, grams: 0};
   for (const {bags, grams} of quantities) {
     sum.bags += bags;

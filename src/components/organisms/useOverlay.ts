@@ -14,22 +14,25 @@ export function useOverlay(): OverlayState {
   const [isVisible, setIsVisible] = useState(false);
   const pendingAction = useRef<() => void>(undefined);
 
-  const {onClosed, ...actions} = useMemo(
-    () => ({
-      open: () => setIsVisible(true),
-      close: () => setIsVisible(false),
-      closeAndRun(action: () => void) {
-        pendingAction.current = action;
-        setIsVisible(false);
-      },
-      onClosed() {
-        const action = pendingAction.current;
-        pendingAction.current = undefined;
-        action?.();
-      },
-    }),
-    [],
-  );
+  return useMemo(() => {
+    function close(): void {
+      setIsVisible(false);
+    }
 
-  return {...actions, props: {isVisible, onClose: actions.close, onClosed}};
+    function runPendingAction(): void {
+      const action = pendingAction.current;
+      pendingAction.current = undefined;
+      action?.();
+    }
+
+    return {
+      props: {isVisible, onClose: close, onClosed: runPendingAction},
+      open: () => setIsVisible(true),
+      close,
+      closeAndRun(action) {
+        pendingAction.current = action;
+        close();
+      },
+    };
+  }, [isVisible]);
 }

@@ -6,7 +6,7 @@ import type {OverlayState} from '@components/organisms/useOverlay';
 import type {EntryKind} from '@domain/records';
 import {useNavigation} from '@react-navigation/native';
 import {SPACING} from '@theme/metrics';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -24,7 +24,7 @@ interface AddEntrySheetProps {
   locationId?: string;
 }
 
-export function AddEntrySheet({
+export const AddEntrySheet = memo(function AddEntrySheet({
   overlay,
   title,
   locationId,
@@ -60,6 +60,6 @@ export function AddEntrySheet({
       </View>
     </Sheet>
   );
-}
+});
 
 const styles = StyleSheet.create({rows: {gap: SPACING.tiny}});
