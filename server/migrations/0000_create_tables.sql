@@ -29,7 +29,6 @@ CREATE TABLE "sessions" (
 	"user_id" uuid NOT NULL,
 	"last_used_token_hash" text,
 	"unused_token_hashes" text[] NOT NULL,
-	"is_restored" boolean DEFAULT false NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {connect} from 'node:net';
 import {describe, expect, test} from 'vitest';
 import {
   createAccount,
@@ -65,12 +66,34 @@ test('an oversized body without Content-Length is refused', async () => {
   expect(response.status).toBe(413);
 });
 
+test('an interrupted chunked body is not logged as a server error', async () => {
+  const {api, logLines} = await startSecondServer(server);
+  const socket = connect(Number(new URL(api.baseUrl).port), '127.0.0.1');
+
+  socket.end(
+    'POST /auth/login HTTP/1.1\r\nHost: localhost\r\nTransfer-Encoding: chunked\r\n\r\n1\r\n{\r\n',
+  );
+
+  await expect
+    .poll(() => logLines.join(''), {timeout: 20_000})
+    .toContain('"status":400');
+});
+
 test('another media type is refused', async () => {
   const api = server.api.withHeaders({'Content-Type': 'text/plain'});
 
   expect((await api.post('/auth/login', {})).body.code).toBe(
     'unsupported_media_type',
   );
+});
+
+test('a missing Content-Type is refused, naming the header', async () => {
+  const response = await fetch(`${server.api.baseUrl}/auth/login`, {
+    method: 'POST',
+    body: new Blob(['{}']),
+  });
+
+  expect(await response.json()).toHaveProperty(['fields', 'Content-Type']);
 });
 
 test.each(['/health', '/unknown'])(

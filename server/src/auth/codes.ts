@@ -51,7 +51,8 @@ export async function checkCode(
   if (!row) {
     throw new ApiError('code_expired');
   }
-  await rateLimiter.consume('codeByEmail', row.email);
+  await rateLimiter.consume('hourlyCodeByEmail', row.email);
+  await rateLimiter.consume('dailyCodeByEmail', row.email);
   if (row.codeHash !== hashSecret(code)) {
     throw new ApiError('invalid_code', {fields: {code: 'Incorrect code'}});
   }

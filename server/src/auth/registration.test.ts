@@ -8,7 +8,8 @@ import {
   register,
 } from '../../test/accounts.js';
 import {advanceTime, dumpRows} from '../../test/databaseState.js';
-import {setUpServer} from '../../test/testServer.js';
+import {startTcpProxy} from '../../test/tcpProxy.js';
+import {setUpServer, startSecondServer} from '../../test/testServer.js';
 
 const server = setUpServer();
 
@@ -39,6 +40,24 @@ test('no account exists before verification', async () => {
   await register(server, email);
 
   expect((await logIn(email, PASSWORD)).status).toBe(401);
+});
+
+test('sign-ins that failed before verification do not block the account', async () => {
+  const email = generateEmail();
+  const verification = await register(server, email);
+  await Promise.all(Array.from({length: 10}, () => logIn(email, PASSWORD)));
+
+  await verify(verification);
+
+  expect((await logIn(email, PASSWORD)).status).toBe(200);
+});
+
+test('an email that the mail server rejects is not stored', async () => {
+  const email = 'anna@example.invalid';
+
+  await server.api.post('/auth/register', {email, password: PASSWORD});
+
+  expect((await dumpRows(server)).join()).not.toContain(email);
 });
 
 test('the password is stored as argon2id with m=19456, t=2, p=1', async () => {
@@ -152,16 +171,15 @@ describe('resending', () => {
     expect((await verify(verification)).body.code).toBe('invalid_code');
   });
 
-  test('does not reset the cap of 20 attempts for an email', async () => {
-    const email = generateEmail();
-    let verification = await register(server, email);
+  test('keeps the previous code when the mail cannot be sent', async () => {
+    const verification = await register(server);
+    const smtpProxy = await startTcpProxy(server.mailbox.url);
+    const {api} = await startSecondServer(server, {SMTP_URL: smtpProxy.url});
+    smtpProxy.setAvailable(false);
 
-    for (let round = 0; round < 4; round++) {
-      await guessWrongly(verification, 5);
-      verification = await resend(verification.registrationId, email);
-    }
+    await api.post('/auth/resend', verification);
 
-    expect((await verify(verification)).status).toBe(429);
+    expect((await verify(verification)).status).toBe(200);
   });
 
   test('refuses an unknown registration', async () => {
@@ -170,6 +188,44 @@ describe('resending', () => {
     });
 
     expect(body.code).toBe('registration_expired');
+  });
+});
+
+describe('the cap on code attempts for an email', () => {
+  /** Makes five wrong attempts on each of `codeCount` codes; returns a new one. */
+  async function exhaustCodes(email: string, codeCount: number) {
+    let verification = await register(server, email);
+    for (let index = 0; index < codeCount; index++) {
+      await guessWrongly(verification, 5);
+      verification = await resend(verification.registrationId, email);
+    }
+    return verification;
+  }
+
+  test('is 20 an hour, and resending does not reset it', async () => {
+    const verification = await exhaustCodes(generateEmail(), 4);
+
+    expect((await verify(verification)).status).toBe(429);
+  });
+
+  test('lifts an hour after 20 wrong attempts', async () => {
+    const email = generateEmail();
+    await exhaustCodes(email, 4);
+
+    await advanceTime(server, 60);
+
+    expect((await verify(await register(server, email))).status).toBe(200);
+  });
+
+  test('is 50 a day', async () => {
+    const email = generateEmail();
+
+    for (const codeCount of [4, 4, 2]) {
+      await exhaustCodes(email, codeCount);
+      await advanceTime(server, 60);
+    }
+
+    expect((await verify(await register(server, email))).status).toBe(429);
   });
 });
 

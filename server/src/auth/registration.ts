@@ -4,12 +4,13 @@ import {runTransaction} from '../database/client.js';
 import {registrations, users} from '../database/tables/accounts.js';
 import type {Dependencies} from '../dependencies.js';
 import {ApiError} from '../http/errors.js';
+import {clearRateLimits} from '../limits/rateLimiter.js';
 import {
   renderAccountExistsMessage,
   renderCodeMessage,
 } from '../mail/messages.js';
 import {profileColumns} from '../profile/queries.js';
-import {LOCALES, type Locale} from '../profile/schemas.js';
+import {getLanguage, LOCALES, type Locale} from '../profile/schemas.js';
 import {checkCode, generateCode} from './codes.js';
 import type {RegisterInput, Session, VerifyInput} from './schemas.js';
 import {hashPassword} from './secrets.js';
@@ -17,7 +18,7 @@ import {createSession} from './sessions.js';
 import {findUserByEmail} from './users.js';
 
 function resolveLocale(languageTag = ''): Locale {
-  const [language] = languageTag.toLowerCase().split(/[-_]/);
+  const language = getLanguage(languageTag);
   return LOCALES.find(locale => locale === language) ?? 'en';
 }
 
@@ -47,8 +48,8 @@ export async function startRegistration(
     locale: resolveLocale(input.locale),
     ...columns,
   };
-  await dependencies.database.insert(registrations).values(registration);
   await sendRegistrationMail(dependencies, registration, code);
+  await dependencies.database.insert(registrations).values(registration);
   return registration.id;
 }
 
@@ -69,8 +70,9 @@ export async function resendCode(
   }
   await rateLimiter.consume('mailByEmail', registration.email);
   const {code, columns} = generateCode();
-  await database.update(registrations).set(columns).where(condition);
+  // Mailed first, so that a failed delivery leaves the previous code valid.
   await sendRegistrationMail(dependencies, registration, code);
+  await database.update(registrations).set(columns).where(condition);
 }
 
 export async function verifyRegistration(
@@ -104,6 +106,8 @@ export async function verifyRegistration(
     if (!profile) {
       throw new ApiError('code_expired');
     }
+    // Sign-ins that failed before the account existed must not block it.
+    await clearRateLimits(transaction, email, ['passwordByEmail']);
     return {...(await createSession(transaction, profile.id)), profile};
   });
 }

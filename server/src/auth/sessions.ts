@@ -17,7 +17,8 @@ const SESSION_LIFETIME = '365 days';
 const MAX_UNUSED_TOKEN_COUNT = 10;
 
 // A refresh token is `<family secret>.<token secret>.<epoch>`. The constant
-// first part identifies the session of a token that was rotated out long ago.
+// first part identifies the session of a token that was rotated out long ago,
+// and the last one tells a restored backup from an expired session.
 function generateRefreshToken(familySecret: string, epoch: string): string {
   return [familySecret, generateSecret(), epoch].join('.');
 }
@@ -87,7 +88,7 @@ async function rotateTokens(
   const tokenHash = hashSecret(token);
   const isRetry = tokenHash === session.lastUsedTokenHash;
   const isFirstUse = session.unusedTokenHashes.includes(tokenHash);
-  if (!isRetry && !isFirstUse && !session.isRestored) {
+  if (!isRetry && !isFirstUse) {
     await transaction.delete(sessions).where(condition);
     return undefined;
   }
@@ -102,7 +103,6 @@ async function rotateTokens(
       unusedTokenHashes: [...siblingHashes, hashSecret(refreshToken)].slice(
         -MAX_UNUSED_TOKEN_COUNT,
       ),
-      isRestored: false,
       expiresAt: addToNow(SESSION_LIFETIME),
     })
     .where(condition);

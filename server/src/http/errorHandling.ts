@@ -19,7 +19,8 @@ function toApiError(error: Error): ApiError {
   }
   // Hono's validators throw these for a body that they cannot parse.
   if (error instanceof HTTPException && error.status === 415) {
-    return new ApiError('unsupported_media_type');
+    const fields = {'Content-Type': 'Expected application/json'};
+    return new ApiError('unsupported_media_type', {fields});
   }
   if (error instanceof HTTPException && error.status === 400) {
     return new ApiError('validation_failed', {fields: {body: error.message}});

@@ -8,7 +8,7 @@ const ERRORS = {
   unauthorized: [401, 'The access token is missing, invalid or expired'],
   invalid_credentials: [401, 'Email or password incorrect'],
   session_expired: [401, 'The refresh token is invalid, expired or revoked'],
-  server_restored: [401, 'The session is absent from the restored backup'],
+  server_restored: [401, 'The session ended when a backup was restored'],
   wrong_password: [403, 'The password is incorrect'],
   record_limit_reached: [403, 'The account has reached its record limit'],
   not_found: [404, 'No route matches the method and path'],

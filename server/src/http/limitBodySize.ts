@@ -12,8 +12,15 @@ const limitStream = bodyLimit({
   },
 });
 
-/** Skips `bodyLimit`, and its costly web stream, when Content-Length fits. */
-export const limitBodySize: MiddlewareHandler = (context, next) =>
-  Number(context.req.header('Content-Length')) <= MAX_BODY_BYTES
-    ? next()
-    : limitStream(context, next);
+export const limitBodySize: MiddlewareHandler = async (context, next) => {
+  // Skips `bodyLimit`, and its costly web stream, when Content-Length fits.
+  if (Number(context.req.header('Content-Length')) <= MAX_BODY_BYTES) {
+    return next();
+  }
+  // Hono handles the errors of `next` itself, so these come from the stream.
+  return limitStream(context, next).catch((error: unknown) => {
+    throw error instanceof ApiError
+      ? error
+      : new ApiError('validation_failed', {fields: {body: 'Incomplete body'}});
+  });
+};

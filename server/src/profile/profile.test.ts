@@ -51,6 +51,10 @@ test('weightUnit defaults to kg', async () => {
   );
 });
 
+test('a locale with a region is stored as its language', async () => {
+  expect((await putProfile({locale: 'fr-CH'})).body.locale).toBe('fr');
+});
+
 test('a pull includes the profile once after a change', async () => {
   const firstPage = await pullPage(account.api);
   await putProfile();

@@ -9,6 +9,11 @@ import {FIELD_LIMITS} from '../records/fieldLimits.js';
 export const LOCALES = ['en', 'fr', 'it', 'de', 'es'] as const;
 export const WEIGHT_UNITS = ['kg', 'lb'] as const;
 
+/** Returns the primary subtag: `fr` for `fr-CH` or `fr_CH`. */
+export function getLanguage(languageTag: string): string {
+  return languageTag.toLowerCase().replace(/[-_].*/, '');
+}
+
 const month = z.int().min(FIELD_LIMITS.month.min).max(FIELD_LIMITS.month.max);
 const weightUnit = z.enum(WEIGHT_UNITS);
 
@@ -18,7 +23,10 @@ export const profileInputSchema = z
       .string()
       .regex(/^[A-Z]{3}$/)
       .describe('ISO 4217 code'),
-    locale: z.enum(LOCALES),
+    locale: z.preprocess(
+      value => (typeof value === 'string' ? getLanguage(value) : value),
+      z.enum(LOCALES),
+    ),
     seasonStartMonth: month,
     seasonEndMonth: month,
     annualBudget: createDecimalSchema(FIELD_LIMITS.annualBudget, 2).nullable(),

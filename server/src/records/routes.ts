@@ -16,6 +16,15 @@ import {
 
 const params = z.object({id: idSchema});
 
+const deleteQuery = z.object({
+  // In a query string, the unescaped + of a UTC offset is decoded as a space.
+  updatedAt: z
+    .string()
+    .overwrite(value => value.replace(/ (?=\d\d:\d\d$)/, '+'))
+    .pipe(timestampSchema)
+    .openapi({format: 'date-time'}),
+});
+
 export const recordRoutes = ENTITY_NAMES.map(entity => {
   const path = `/${entity.toLowerCase()}/{id}`;
   const winningVersion = describeResponse(
@@ -45,7 +54,7 @@ export const recordRoutes = ENTITY_NAMES.map(entity => {
       path,
       summary: `Delete one of the account's ${entity}`,
       security: BEARER_SECURITY,
-      request: {params, query: z.object({updatedAt: timestampSchema})},
+      request: {params, query: deleteQuery},
       responses: {
         200: winningVersion,
         ...describeErrors(

@@ -76,6 +76,7 @@ test.each<FieldCase>([
   ['purchases', 'updatedAt', 'yesterday'],
   ['purchases', 'updatedAt', '0000-01-01T00:00:00Z'],
   ['purchases', 'updatedAt', '9999-12-31T23:59:59-10:00'],
+  ['locations', 'updatedAt', '9999-12-31T23:59:59.999Z'],
   ['consumptions', 'bags', 0.75],
   ['consumptions', 'bags', 100.5],
   ['consumptions', 'at', '2025-01-15T08:00:00'],
@@ -126,6 +127,20 @@ test('an upper-case id is the same record', async () => {
   expect((await deleteRecord(api, 'locations', id.toUpperCase())).body.id).toBe(
     id,
   );
+});
+
+test('the floating-point error of a computed price is rounded away', async () => {
+  const {body} = await putRecord(api, 'purchases', {totalPrice: 66 * 7.1});
+
+  expect(body.totalPrice).toBe(468.6);
+});
+
+test('a delete accepts an offset whose + is not escaped', async () => {
+  const updatedAt = '2025-01-15T09:00:00+01:00';
+
+  const {body} = await deleteRecord(api, 'purchases', randomUUID(), updatedAt);
+
+  expect(body.updatedAt).toBe('2025-01-15T08:00:00.000Z');
 });
 
 test('a delete requires updatedAt', async () => {

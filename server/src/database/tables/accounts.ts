@@ -75,8 +75,6 @@ export const sessions = pgTable(
       .references(() => users.id, {onDelete: 'cascade'}),
     lastUsedTokenHash: text('last_used_token_hash'),
     unusedTokenHashes: text('unused_token_hashes').array().notNull(),
-    // Set by an epoch rotation: the hashes may predate the phone's token.
-    isRestored: boolean('is_restored').notNull().default(false),
     expiresAt: isoTimestamp('expires_at').notNull(),
   },
   table => [index('sessions_user_id').on(table.userId)],
