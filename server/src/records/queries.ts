@@ -1,13 +1,16 @@
-import {and, eq, exists, sql, type SQL} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {memoize, type Queryable} from '../database/client.js';
 import {users} from '../database/tables/accounts.js';
 import {tombstones} from '../database/tables/records.js';
 import type {AccountWrite} from '../sync/changeStamps.js';
 import type {Entity} from './entities.js';
 import type {ApiRecord, RecordInput} from './schemas.js';
-
-// The statements of every PUT are prepared once for each connection, since
-// building and planning them costs more than running them.
+import {
+  COUNT_INCREMENT,
+  matchRecord,
+  matchTombstone,
+  prepareStatements,
+} from './statements.js';
 
 export interface RecordKey {
   entity: Entity;
@@ -19,116 +22,52 @@ interface Tombstone {
   fields: RecordInput | null;
 }
 
-/** At most one of the two exists. */
-interface StoredVersion {
+interface StoredState {
+  /** At most one of `record` and `tombstone` exists. */
   record: ApiRecord | null;
   tombstone: Tombstone | null;
+  /** The account's records and tombstones. */
+  recordCount: number;
+  /** Whether each reference field of the input names a record. */
+  referenceExists?: Record<string, boolean>;
 }
 
-const USER_ID = sql.placeholder('userId');
-
-function matchRecord({table}: Entity, idPlaceholder = 'id'): SQL | undefined {
-  return and(
-    eq(table.userId, USER_ID),
-    eq(table.id, sql.placeholder(idPlaceholder)),
-  );
-}
-
-function matchTombstone({name}: Entity): SQL | undefined {
-  return and(
-    eq(tombstones.userId, USER_ID),
-    eq(tombstones.entity, name),
-    eq(tombstones.id, sql.placeholder('id')),
-  );
-}
-
-const prepareStatements = memoize((connection: Queryable) =>
-  memoize((entity: Entity) => {
-    const {name, table, apiColumns, references} = entity;
-    const {updatedAt, fields} = tombstones;
-    const columnNames = [...Object.keys(apiColumns), 'userId', 'changeStamp'];
-    const row = Object.fromEntries(
-      columnNames.map(column => [column, sql.placeholder(column)]),
-    );
-    const referenceChecks = Object.entries(references).map(
-      ([field, target]) =>
-        [
-          field,
-          exists(
-            connection
-              .select()
-              .from(target.table)
-              .where(matchRecord(target, field)),
-          ),
-        ] as const,
-    );
-    return {
-      findVersion: connection
-        .select({record: apiColumns, tombstone: {updatedAt, fields}})
-        .from(users)
-        .leftJoin(table, matchRecord(entity))
-        .leftJoin(tombstones, matchTombstone(entity))
-        .where(eq(users.id, USER_ID))
-        .prepare(`find_version_${name}`),
-      checkReferences: connection
-        .select(Object.fromEntries(referenceChecks))
-        .from(users)
-        .where(eq(users.id, USER_ID))
-        .prepare(`check_references_${name}`),
-      save: connection
-        .insert(table)
-        .values(row)
-        .onConflictDoUpdate({target: [table.userId, table.id], set: row})
-        .returning(apiColumns)
-        .prepare(`save_${name}`),
-    };
-  }),
+const getStatements = memoize((connection: Queryable) =>
+  memoize((entity: Entity) => prepareStatements(connection, entity)),
 );
 
-const prepareCountUpdate = memoize((connection: Queryable) =>
-  connection
-    .update(users)
-    .set({recordCount: sql`${users.recordCount} + 1`})
-    .where(eq(users.id, USER_ID))
-    .returning({recordCount: users.recordCount})
-    .prepare('increment_record_count'),
-);
-
-export async function findVersion(
-  {transaction, userId}: AccountWrite,
+/** Gives every placeholder a value: null for a field that `input` lacks. */
+function getParameters(
+  {userId, changeStamp}: AccountWrite,
   {entity, id}: RecordKey,
-): Promise<StoredVersion> {
-  const statements = prepareStatements(transaction)(entity);
-  const [version] = await statements.findVersion.execute({userId, id});
-  return version as StoredVersion;
-}
-
-/** Returns the field name and target of each reference that has no record. */
-export async function findMissingReferences(
-  {transaction, userId}: AccountWrite,
-  entity: Entity,
-  input: RecordInput,
-): Promise<[string, Entity][]> {
-  const statements = prepareStatements(transaction)(entity);
-  const [existsByField] = await statements.checkReferences.execute({
-    ...input,
-    userId,
-  });
-  return Object.entries(entity.references).filter(
-    ([field]) => !existsByField?.[field],
-  );
-}
-
-export async function saveRecord(
-  {transaction, userId, changeStamp}: AccountWrite,
-  {entity, id}: RecordKey,
-  input: RecordInput,
-): Promise<ApiRecord> {
-  const {save} = prepareStatements(transaction)(entity);
+  input?: RecordInput,
+): Record<string, unknown> {
   const fields = Object.fromEntries(
-    Object.keys(entity.apiColumns).map(name => [name, input[name] ?? null]),
+    Object.keys(entity.apiColumns).map(name => [name, input?.[name] ?? null]),
   );
-  const [record] = await save.execute({...fields, id, userId, changeStamp});
+  return {...fields, id, userId, changeStamp};
+}
+
+export async function getStoredState(
+  write: AccountWrite,
+  key: RecordKey,
+  input?: RecordInput,
+): Promise<StoredState> {
+  const {find} = getStatements(write.transaction)(key.entity);
+  const [state] = await find.execute(getParameters(write, key, input));
+  return state as StoredState;
+}
+
+/** `isNew` marks an id that the account never had, which adds to its count. */
+export async function saveRecord(
+  write: AccountWrite,
+  key: RecordKey,
+  input: RecordInput,
+  {isNew}: {isNew: boolean},
+): Promise<ApiRecord> {
+  const {insert, upsert} = getStatements(write.transaction)(key.entity);
+  const statement = isNew ? insert : upsert;
+  const [record] = await statement.execute(getParameters(write, key, input));
   return record as ApiRecord;
 }
 
@@ -174,7 +113,9 @@ export async function removeTombstone(
 export async function incrementRecordCount({
   transaction,
   userId,
-}: AccountWrite): Promise<number> {
-  const [row] = await prepareCountUpdate(transaction).execute({userId});
-  return row?.recordCount ?? 0;
+}: AccountWrite): Promise<void> {
+  await transaction
+    .update(users)
+    .set(COUNT_INCREMENT)
+    .where(eq(users.id, userId));
 }

@@ -203,6 +203,17 @@ test('an entry with an unknown reference changes nothing', async () => {
   expect(await pullPage(api)).toEqual(pageBefore);
 });
 
+test('a tombstone for an unseen id counts towards the record limit', async () => {
+  const limitedServer = await startSecondServer(server, {
+    MAX_RECORDS_PER_ACCOUNT: '4',
+  });
+  const limitedApi = limitedServer.api.withHeaders(api.headers);
+
+  await deleteRecord(limitedApi, 'purchases', id);
+
+  expect((await putRecord(limitedApi, 'purchases')).status).toBe(403);
+});
+
 describe('at the record limit', () => {
   beforeEach(async () => {
     const limitedServer = await startSecondServer(server, {

@@ -2,8 +2,7 @@ import {isForeignKeyViolation} from '../database/client.js';
 import {ApiError} from '../http/errors.js';
 import {takeChangeStamp, type AccountWrite} from '../sync/changeStamps.js';
 import {
-  findMissingReferences,
-  findVersion,
+  getStoredState,
   incrementRecordCount,
   removeRecord,
   removeTombstone,
@@ -22,7 +21,8 @@ export async function putRecord(
   input: RecordInput,
   maxRecordCount: number,
 ): Promise<ApiRecord | Deletion> {
-  const {record, tombstone} = await findVersion(write, key);
+  const {record, tombstone, recordCount, referenceExists} =
+    await getStoredState(write, key, input);
   if (record && record.updatedAt >= input.updatedAt) {
     return record;
   }
@@ -34,25 +34,23 @@ export async function putRecord(
     return toDeletion(key, tombstone.updatedAt);
   }
 
+  const isNew = !record && !tombstone;
+  if (isNew) {
+    checkRecordLimit(recordCount, maxRecordCount);
+  }
   if (tombstone) {
     await removeTombstone(write, key);
-  } else if (!record) {
-    await reserveRecord(write, maxRecordCount);
   }
-  const missingReferences = key.entity.isReferenced
-    ? []
-    : await findMissingReferences(write, key.entity, input);
   // Each restored record uses up a stamp, so the entry takes a later one.
   let entryWrite = write;
-  for (const [field, entity] of missingReferences) {
-    await restoreReference(
-      entryWrite,
-      {entity, id: String(input[field])},
-      field,
-    );
-    entryWrite = await takeChangeStamp(write.transaction, write.userId);
+  for (const [field, entity] of Object.entries(key.entity.references)) {
+    if (!referenceExists?.[field]) {
+      const referenceKey = {entity, id: String(input[field])};
+      await restoreReference(entryWrite, referenceKey, field);
+      entryWrite = await takeChangeStamp(write.transaction, write.userId);
+    }
   }
-  return saveRecord(entryWrite, key, input);
+  return saveRecord(entryWrite, key, input, {isNew});
 }
 
 export async function deleteRecord(
@@ -61,7 +59,7 @@ export async function deleteRecord(
   updatedAt: string,
   maxRecordCount: number,
 ): Promise<ApiRecord | Deletion> {
-  const {record, tombstone} = await findVersion(write, key);
+  const {record, tombstone, recordCount} = await getStoredState(write, key);
   if (record && record.updatedAt >= updatedAt) {
     return record;
   }
@@ -76,7 +74,8 @@ export async function deleteRecord(
         : error;
     });
   } else if (!tombstone) {
-    await reserveRecord(write, maxRecordCount);
+    checkRecordLimit(recordCount, maxRecordCount);
+    await incrementRecordCount(write);
   }
   await saveTombstone(write, key, {
     updatedAt,
@@ -89,11 +88,8 @@ function toDeletion({entity, id}: RecordKey, updatedAt: string): Deletion {
   return {entity: entity.name, id, updatedAt, deleted: true};
 }
 
-async function reserveRecord(
-  write: AccountWrite,
-  maxRecordCount: number,
-): Promise<void> {
-  if ((await incrementRecordCount(write)) > maxRecordCount) {
+function checkRecordLimit(recordCount: number, maxRecordCount: number): void {
+  if (recordCount >= maxRecordCount) {
     throw new ApiError('record_limit_reached');
   }
 }
@@ -104,12 +100,17 @@ async function restoreReference(
   key: RecordKey,
   field: string,
 ): Promise<void> {
-  const {tombstone} = await findVersion(write, key);
+  const {tombstone} = await getStoredState(write, key);
   if (!tombstone?.fields) {
     const fields = {[field]: `Not one of the account's ${key.entity.name}`};
     throw new ApiError('unknown_reference', {fields});
   }
   const updatedAt = new Date(Date.parse(tombstone.updatedAt) + 1).toISOString();
   await removeTombstone(write, key);
-  await saveRecord(write, key, {...tombstone.fields, updatedAt});
+  await saveRecord(
+    write,
+    key,
+    {...tombstone.fields, updatedAt},
+    {isNew: false},
+  );
 }
