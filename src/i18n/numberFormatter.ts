@@ -103,7 +103,8 @@ function formatWithSign(
   if (value === null) {
     return MISSING_VALUE;
   }
-  const text = format.format(Math.abs(value));
+  // iOS rounds a tie to the even digit, so the value is moved just above a tie.
+  const text = format.format(Math.abs(value) * (1 + Number.EPSILON));
   const positiveSign = isSigned ? '+' : '';
   const sign = value < 0 ? MINUS_SIGN : positiveSign;
   const roundsToZero = !/[1-9]/.test(text);
