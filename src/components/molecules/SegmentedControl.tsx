@@ -35,6 +35,8 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={styles.target}>
             <View
+              // Android drops the radius of a flattened view that gains a background.
+              collapsable={false}
               style={[
                 styles.segment,
                 isSelected && {

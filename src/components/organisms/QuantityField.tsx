@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   },
   controls: {flexDirection: 'row', alignItems: 'center'},
   stepButton: {width: SIZES.row, height: SIZES.row},
-  input: {flex: 1, height: 64, fontSize: 54, textAlign: 'center'},
+  input: {flex: 1, minHeight: 64, fontSize: 54, textAlign: 'center'},
   longInput: {fontSize: 38},
   // Keeps the card's height while the caption is empty.
   caption: {minHeight: 19},

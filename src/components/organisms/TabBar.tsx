@@ -1,7 +1,7 @@
 import {RADII, SIZES, SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View, type ViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../atoms/Icon';
 import {Text} from '../atoms/Text';
@@ -17,6 +17,12 @@ export interface Tab {
 /** The bar covers this much of the screen above it, so that content shows behind its rounded corners. */
 export const TAB_BAR_OVERLAP = RADII.hero;
 
+/** iOS ignores the `tab` and `tablist` roles. VoiceOver announces the children of a `tabbar` view as tabs. */
+const TAB_LIST_PROPS = Platform.select<ViewProps>({
+  ios: {accessibilityRole: 'tabbar', collapsable: false},
+  default: {role: 'tablist'},
+});
+
 export function TabBar({tabs}: {tabs: Tab[]}): ReactElement {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
@@ -26,7 +32,7 @@ export function TabBar({tabs}: {tabs: Tab[]}): ReactElement {
         styles.bar,
         {backgroundColor: colors.hero, paddingBottom: insets.bottom},
       ]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} style={styles.tabs}>
         {tabs.map(({label, icon, isSelected, onPress}) => {
           const color = isSelected ? 'accent' : 'heroSecondaryText';
           return (

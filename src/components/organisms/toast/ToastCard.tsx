@@ -3,6 +3,7 @@ import {useTheme} from '@theme/useTheme';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Text} from '../../atoms/Text';
 import {Touchable} from '../../atoms/Touchable';
 import {useAnnouncement} from '../../atoms/useAnnouncement';
@@ -22,10 +23,11 @@ export function ToastCard({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const clearance = useToastClearance();
+  const keyboardHeight = useKeyboardState(({height}) => height);
+  const marginBottom = keyboardHeight + clearance.bottom + SPACING.gap;
   useAnnouncement(message);
   return (
-    <View
-      style={[styles.column, {marginBottom: clearance.bottom + SPACING.gap}]}>
+    <View style={[styles.column, {marginBottom}]}>
       <View
         style={[
           styles.card,

@@ -25,7 +25,8 @@ export function ToastHost(): ReactElement {
       type={TOAST_TYPE}
       position="bottom"
       bottomOffset={0}
-      keyboardOffset={0}
+      // The library avoids the keyboard on iOS only; ToastCard does on both platforms.
+      avoidKeyboard={false}
       animationConfig={{type: 'timing', duration}}
     />
   );

@@ -38,6 +38,7 @@ export function BudgetCard({
     projection: {status},
   } = budget;
   const spent = formatter.formatRoundedMoney(budget.spentCents);
+  const rows = mapBudgetRows(budget, wording);
   const insight = mapBudgetInsight(budget, wording);
   return (
     <ChartCard
@@ -58,9 +59,10 @@ export function BudgetCard({
       <View style={styles.body}>
         <BudgetGauge {...budget} />
         <Touchable
+          aria-label={rows.map(row => `${row.label} ${row.value}`).join(', ')}
           onPress={() => showExplanation(explainBudget(budget, wording))}
           style={[styles.rows, {flexBasis: MIN_ROWS_WIDTH * fontScale}]}>
-          {mapBudgetRows(budget, wording).map(row => (
+          {rows.map(row => (
             <FigureRow key={row.label} {...row} size="compact" />
           ))}
         </Touchable>

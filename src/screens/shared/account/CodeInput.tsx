@@ -60,6 +60,8 @@ export function CodeInput<Values extends TextValues>({
         cellCount={CODE_LENGTH}
         // The default would cut pasted text such as "123 456".
         maxLength={undefined}
+        // Android offers no Paste menu in a field whose caret is hidden.
+        caretHidden={false}
         autoFocus
         inputMode="numeric"
         textContentType="oneTimeCode"
