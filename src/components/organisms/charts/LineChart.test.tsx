@@ -1,6 +1,7 @@
 import {renderComponent} from '@dev/testing/renderComponent';
 import {screen} from '@testing-library/react-native';
-import {Circle, Path} from 'react-native-svg';
+import {StyleSheet} from 'react-native';
+import Svg, {Circle, Path} from 'react-native-svg';
 import {LineChart, type Line} from './LineChart';
 
 const HIDDEN = {includeHiddenElements: true};
@@ -31,6 +32,12 @@ function listVertices() {
     );
 }
 
+/** The SVG has no width of its own and fills its parent. */
+function getCanvasWidth() {
+  const {style} = screen.UNSAFE_getByType(Svg).parent!.props;
+  return StyleSheet.flatten(style).width;
+}
+
 describe('LineChart', () => {
   it('ends a line at its last point although another line continues', () => {
     renderComponent(createChart(createLine([1, 2]), createLine([1, 2, 3, 4])));
@@ -54,6 +61,25 @@ describe('LineChart', () => {
 
     const [first, second] = listVertices()[0]!;
     expect(first!.y).toBe(second!.y);
+  });
+
+  // A phone allocates a bitmap of the canvas's size for each line.
+  it('keeps the canvas of a long line as narrow as that of a single point', () => {
+    renderComponent(createChart(createLine([1])));
+    const expectedWidth = getCanvasWidth();
+
+    screen.rerender(createChart(createLine([1, 2, 3, 4, 5, 6, 7])));
+
+    expect(getCanvasWidth()).toBe(expectedWidth);
+  });
+
+  it('fits a point in the last slot on the canvas', () => {
+    renderComponent(
+      createChart(createLine([null, null, null, null, null, null, 1])),
+    );
+
+    const {cx, r} = screen.UNSAFE_getByType(Circle).props;
+    expect(getCanvasWidth()).toBeGreaterThan(cx + r);
   });
 
   it('draws a single point', () => {

@@ -71,7 +71,9 @@ export function LineChart({
                 dataSet={dataSet}
                 xOffset={0}
                 xScale={plot.slotWidth}
-                spacing={plot.width}
+                // Each point adds `spacing` to the canvas, which is a bitmap on a phone.
+                spacing={0}
+                endSpacing={plot.width}
                 initialSpacing={plot.getX(0)}
                 thickness={LINE_WIDTH}
                 dataPointsRadius={POINT_RADIUS}
