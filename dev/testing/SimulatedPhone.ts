@@ -3,7 +3,8 @@ import {listRecords, type Household} from '@domain/household';
 import type {LiveRecord, StoredRecord} from '@domain/records';
 import type {RecordDraft} from '@domain/versions';
 import type {Services} from '@services/services';
-import {createStore, type AppStore} from '@store/createStore';
+import type {LocalSettings} from '@storage/localSettings';
+import {createStore, type AppStore, type RootState} from '@store/createStore';
 import {saveRecords} from '@store/recordThunks';
 import {signIn} from '@sync/accountThunks';
 import {restoreSession, stopSync} from '@sync/sessionThunks';
@@ -39,9 +40,22 @@ export class SimulatedPhone {
     return this.store.getState().household;
   }
 
+  get session(): RootState['session'] {
+    return this.store.getState().session;
+  }
+
+  get settings(): LocalSettings {
+    return this.store.getState().storage.settings;
+  }
+
   /** Resolves when the session is open. The first sync is then in flight. */
   signIn(credentials: Credentials): Promise<void> {
     return this.store.dispatch(signIn(credentials));
+  }
+
+  async signInAndSync(credentials: Credentials): Promise<void> {
+    await this.signIn(credentials);
+    await this.sync();
   }
 
   sync(): Promise<boolean> {

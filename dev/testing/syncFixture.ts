@@ -9,6 +9,11 @@ export const CREDENTIALS = {
   password: 'test-password',
 };
 
+export const OTHER_CREDENTIALS = {
+  email: 'other@example.com',
+  password: 'other-password',
+};
+
 export interface SyncFixture {
   server: FakeServer;
   phone: SimulatedPhone;
@@ -19,18 +24,23 @@ export interface SyncFixture {
 export const rejectAsOffline: typeof fetch = () =>
   Promise.reject(new TypeError('Network request failed'));
 
-/** Returns a server whose account has `STANDARD_BAG` and `GARAGE`, and a synced phone. Use Jest's fake timers with it. */
+/**
+ * Returns a synced phone and a server with two accounts. That of `CREDENTIALS`
+ * has `STANDARD_BAG` and `GARAGE`. Use Jest's fake timers with it.
+ */
 export async function setUpSync(pageSize?: number): Promise<SyncFixture> {
   const server = new FakeServer({pageSize});
   server.createAccount(CREDENTIALS.password, {
     email: CREDENTIALS.email,
     onboardingDone: true,
   });
+  server.createAccount(OTHER_CREDENTIALS.password, {
+    email: OTHER_CREDENTIALS.email,
+  });
 
   async function addPhone(credentials = CREDENTIALS): Promise<SimulatedPhone> {
     const phone = new SimulatedPhone(server.fetch);
-    await phone.signIn(credentials);
-    await phone.sync();
+    await phone.signInAndSync(credentials);
     return phone;
   }
 

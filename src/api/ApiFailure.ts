@@ -1,7 +1,7 @@
 import {isAxiosError} from 'axios';
 import type {Schemas} from './apiTypes';
 
-/** `unreachable` covers no connection and 5xx. `refused` is a 4xx without an API error body. */
+/** `unreachable` covers no connection and 5xx. `refused` is a 4xx without an API error body, or a write that the response does not confirm. */
 export type FailureCode =
   Schemas['ApiError']['code'] | 'timeout' | 'unreachable' | 'refused';
 

@@ -57,6 +57,16 @@ test('a locked keychain is read again by the next request', async () => {
   await expect(pull()).resolves.toMatchObject({hasMore: false});
 });
 
+test('a keychain that fails five times in a row is an expired session', async () => {
+  const {tokenStore, pull} = setUpClient();
+  jest.spyOn(tokenStore, 'load').mockRejectedValue(new Error('Key lost'));
+  for (let index = 0; index < 4; index++) {
+    await expect(pull()).rejects.toThrow('Key lost');
+  }
+
+  await expect(pull()).rejects.toMatchObject({code: 'session_expired'});
+});
+
 test('an empty token store is an expired session', async () => {
   const {tokenStore, pull} = setUpClient();
   tokenStore.tokens = null;

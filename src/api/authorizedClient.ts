@@ -3,6 +3,9 @@ import {ApiFailure, getFailureCode} from './ApiFailure';
 import type {SendRequest} from './apiTypes';
 import {createHttpClient} from './httpClient';
 
+/** An Android keystore can lose its key for good. Only a new sign-in replaces the tokens then. */
+const MAX_LOAD_FAILURE_COUNT = 5;
+
 /**
  * Adds the token store's access token to each request. After a 401 it
  * refreshes the tokens, once for all concurrent requests, and repeats the request.
@@ -14,6 +17,7 @@ export function createAuthorizedClient(
   const {tokenStore} = services;
   const sendRequest = createHttpClient(services, signal);
   let currentTokens: Promise<Tokens> | null = null;
+  let loadFailureCount = 0;
 
   /** A rejected `tokens` is discarded, so that the next request reads the token store again. */
   function setTokens(tokens: Promise<Tokens>): Promise<Tokens> {
@@ -25,10 +29,16 @@ export function createAuthorizedClient(
   }
 
   async function loadTokens(): Promise<Tokens> {
-    const tokens = await tokenStore.load();
+    const tokens = await tokenStore.load().catch(error => {
+      loadFailureCount += 1;
+      if (loadFailureCount < MAX_LOAD_FAILURE_COUNT) {
+        throw error;
+      }
+    });
     if (!tokens) {
       throw new ApiFailure('session_expired');
     }
+    loadFailureCount = 0;
     return tokens;
   }
 

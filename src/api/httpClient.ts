@@ -22,7 +22,11 @@ export function createHttpClient(
     // exceeded call timeout as a network error.
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
-    const timer = setTimeout(abortRequest, TIMEOUT_MILLISECONDS);
+    let timer = setTimeout(abortRequest, TIMEOUT_MILLISECONDS);
+    const restartTimer = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(abortRequest, TIMEOUT_MILLISECONDS);
+    };
     signal?.addEventListener('abort', abortRequest);
     if (signal?.aborted) {
       abortRequest();
@@ -35,6 +39,8 @@ export function createHttpClient(
         data: body,
         headers: {Authorization: accessToken && `Bearer ${accessToken}`},
         signal: controller.signal,
+        // On a slow link, a page or an export takes longer than one timeout.
+        onDownloadProgress: method === 'get' ? restartTimer : undefined,
       });
       return response.data;
     } catch (error) {

@@ -6,6 +6,7 @@ import type {
   StoredRecord,
   Tombstone,
 } from '@domain/records';
+import {ApiFailure} from './ApiFailure';
 import type {Schemas, SendRequest} from './apiTypes';
 
 type Kind = DeletableRecord['kind'];
@@ -61,20 +62,30 @@ async function putRecord(
   return convertVersion(kind, await sendRequest('put', path, {id, body}));
 }
 
-/** Resolves to the version that won on the server. */
-export async function writeRecord(
+async function deleteRecord(
   sendRequest: SendRequest,
-  record: StoredRecord,
+  {deletedKind, id, updatedAt}: Tombstone,
 ): Promise<StoredRecord> {
-  if (record.kind !== 'tombstone') {
-    return putRecord(sendRequest, omitPosition(record) as LiveRecord);
-  }
-  const {deletedKind, id, updatedAt} = record;
   const {path} = RESOURCES[deletedKind];
   return convertVersion(
     deletedKind,
     await sendRequest('delete', path, {id, query: {updatedAt}}),
   );
+}
+
+/** Resolves to the version that won on the server. */
+export async function writeRecord(
+  sendRequest: SendRequest,
+  record: StoredRecord,
+): Promise<StoredRecord> {
+  const winner = await (record.kind === 'tombstone'
+    ? deleteRecord(sendRequest, record)
+    : putRecord(sendRequest, omitPosition(record) as LiveRecord));
+  // Any other response would leave `record` pending, to be sent again without delay.
+  if (winner.id === record.id && winner.updatedAt >= record.updatedAt) {
+    return winner;
+  }
+  throw new ApiFailure('refused');
 }
 
 export async function fetchRecordPage(

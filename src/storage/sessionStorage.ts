@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import type {KeyValueStorage} from '@services/services';
 import {parseJson} from './storedValues';
 
@@ -20,12 +21,21 @@ export interface CodeRequest extends CodeTarget {
   sentTime: number;
 }
 
+const sessionSchema = z.object({userId: z.string().min(1)});
+const codeRequestSchema = z.object({
+  email: z.string(),
+  registrationId: z.string().nullable(),
+  sentTime: z.number(),
+});
+
+/** Resolves to null if the value is missing or does not match `schema`. */
 async function loadValue<Value>(
   storage: KeyValueStorage,
   key: string,
+  schema: z.ZodType<Value>,
 ): Promise<Value | null> {
   const text = (await storage.getMany([key]))[key];
-  return parseJson(text ?? '') as Value | null;
+  return schema.safeParse(parseJson(text ?? '')).data ?? null;
 }
 
 function saveValue(
@@ -41,7 +51,7 @@ function saveValue(
 export function loadSession(
   storage: KeyValueStorage,
 ): Promise<StoredSession | null> {
-  return loadValue(storage, SESSION_KEY);
+  return loadValue(storage, SESSION_KEY, sessionSchema);
 }
 
 /** Null removes the session. */
@@ -55,7 +65,7 @@ export function saveSession(
 export function loadCodeRequest(
   storage: KeyValueStorage,
 ): Promise<CodeRequest | null> {
-  return loadValue(storage, CODE_REQUEST_KEY);
+  return loadValue(storage, CODE_REQUEST_KEY, codeRequestSchema);
 }
 
 /** Null removes the request. */

@@ -5,8 +5,8 @@ import type {Services} from '@services/services';
 import type {AppDispatch, RootState, SyncControl} from '@store/createStore';
 import {selectPendingCount} from '@store/syncSelectors';
 import {connectivityChanged, syncEnded, syncStarted} from '@store/syncSlice';
-import {pullRecords} from './pullRecords';
-import {pushRecords} from './pushRecords';
+import {exchangeRecords} from './exchangeRecords';
+import type {InterruptionCounts} from './pushOrder';
 import {requeueFailedRecords} from './syncThunks';
 import {isRetriedAutomatically} from './syncStates';
 
@@ -22,10 +22,19 @@ interface SyncRunnerOptions {
   onSessionFailure: (error: unknown) => void;
 }
 
+function hasProgressed(before: RootState, after: RootState): boolean {
+  return (
+    selectPendingCount(after) < selectPendingCount(before) ||
+    after.storage.settings.syncPosition?.cursor !==
+      before.storage.settings.syncPosition?.cursor
+  );
+}
+
 /** Decides when one session syncs, and runs one sync at a time. */
 export class SyncRunner implements SyncControl {
   readonly sendRequest: SendRequest;
   private readonly abortController = new AbortController();
+  private readonly interruptionCounts: InterruptionCounts = new Map();
   private currentRun: Promise<boolean> | null = null;
   private isRepeatRequested = false;
   private isRateLimited = false;
@@ -92,16 +101,22 @@ export class SyncRunner implements SyncControl {
     const {dispatch, getState} = this.options;
     clearTimeout(this.timer);
     dispatch(syncStarted());
+    const initialState = getState();
     try {
       while (this.isRepeatRequested || selectPendingCount(getState()) > 0) {
         this.isRepeatRequested = false;
-        await dispatch(pushRecords(this.sendRequest));
-        await dispatch(pullRecords(this.sendRequest));
+        await dispatch(
+          exchangeRecords(this.sendRequest, this.interruptionCounts),
+        );
       }
+      this.interruptionCounts.clear();
       this.backoffMilliseconds = FIRST_BACKOFF_MILLISECONDS;
       dispatch(syncEnded('succeeded'));
       return true;
     } catch (error) {
+      if (hasProgressed(initialState, getState())) {
+        this.backoffMilliseconds = FIRST_BACKOFF_MILLISECONDS;
+      }
       this.handleFailure(error);
       return false;
     } finally {
@@ -110,10 +125,12 @@ export class SyncRunner implements SyncControl {
   }
 
   private handleFailure(error: unknown): void {
-    const {dispatch, onSessionFailure} = this.options;
+    const {dispatch, getState, onSessionFailure} = this.options;
+    // Ending the session would discard changes that exist in memory only.
+    const canEndSession = !getState().storage.hasWriteFailed;
     if (this.isStopped()) {
       dispatch(syncEnded(null));
-    } else if (isSessionFailure(error)) {
+    } else if (isSessionFailure(error) && canEndSession) {
       onSessionFailure(error);
     } else if (error instanceof ApiFailure && error.code === 'rate_limited') {
       dispatch(syncEnded('rateLimited'));

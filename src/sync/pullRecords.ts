@@ -1,3 +1,4 @@
+import {getFailureCode} from '@api/ApiFailure';
 import type {SendRequest} from '@api/apiTypes';
 import {fetchRecordPage, type RecordPage} from '@api/recordApi';
 import {listRecords} from '@domain/household';
@@ -45,8 +46,7 @@ function storePage(page: RecordPage): AppThunk<Promise<void>> {
   };
 }
 
-/** Pulls and stores every page after the stored cursor. */
-export function pullRecords(sendRequest: SendRequest): AppThunk<Promise<void>> {
+function pullPages(sendRequest: SendRequest): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     let doneCount = 0;
     for (;;) {
@@ -66,6 +66,26 @@ export function pullRecords(sendRequest: SendRequest): AppThunk<Promise<void>> {
       doneCount += page.records.length;
       const totalCount = doneCount + page.remainingCount;
       dispatch(syncProgressed({direction: 'download', doneCount, totalCount}));
+    }
+  };
+}
+
+/** Pulls and stores every page after the stored cursor, or all pages if the server refuses that cursor. */
+export function pullRecords(sendRequest: SendRequest): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    try {
+      await dispatch(pullPages(sendRequest));
+    } catch (error) {
+      const {syncPosition} = selectLocalSettings(getState());
+      if (getFailureCode(error) !== 'validation_failed' || !syncPosition) {
+        throw error;
+      }
+      await dispatch(
+        updateLocalSettings({
+          syncPosition: {...syncPosition, cursor: FIRST_CURSOR},
+        }),
+      );
+      await dispatch(pullPages(sendRequest));
     }
   };
 }

@@ -9,11 +9,12 @@ import {selectUnsyncedRecords} from '@store/syncSelectors';
 import {syncProgressed} from '@store/syncSlice';
 import {applyChanges} from './applyChanges';
 import {mergeRecord} from './mergeRecord';
+import {createWriteQueues, type InterruptionCounts} from './pushOrder';
 import {collectReferencedIds} from './references';
 import {applyWriteFailure, isRefusal} from './syncStates';
 
 const CONCURRENT_REQUEST_COUNT = 4;
-const MIN_BATCH_SIZE = 50;
+export const MIN_BATCH_SIZE = 50;
 /** Storing a batch costs one pass over all entries, so this bound keeps an upload linear. */
 const MAX_BATCH_COUNT = 100;
 
@@ -22,21 +23,6 @@ interface WriteResult {
   sent: StoredRecord;
   winner?: StoredRecord;
   error?: unknown;
-}
-
-/**
- * The order of writes. Entries and `onboardingDone` need their bag types and
- * locations, which in turn can be deleted only after their entries.
- */
-const STAGES = ['catalogWrites', 'otherChanges', 'catalogDeletes'] as const;
-
-function getStage(record: StoredRecord): (typeof STAGES)[number] {
-  const isDelete = record.kind === 'tombstone';
-  const kind = isDelete ? record.deletedKind : record.kind;
-  if (kind === 'bagType' || kind === 'location') {
-    return isDelete ? 'catalogDeletes' : 'catalogWrites';
-  }
-  return 'otherChanges';
 }
 
 function isInterruption({winner, error}: WriteResult): boolean {
@@ -100,8 +86,14 @@ function restoreReferencedItems(): AppThunk {
   };
 }
 
-/** Writes the records that are pending now. Rejects if a failure other than a refusal interrupts it. */
-export function pushRecords(sendRequest: SendRequest): AppThunk<Promise<void>> {
+/**
+ * Writes the records that are pending now. If a failure other than a refusal
+ * interrupts it, it updates `interruptionCounts` and rejects.
+ */
+export function pushRecords(
+  sendRequest: SendRequest,
+  interruptionCounts: InterruptionCounts,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     dispatch(restoreReferencedItems());
     const records = selectUnsyncedRecords(getState()).filter(
@@ -113,15 +105,17 @@ export function pushRecords(sendRequest: SendRequest): AppThunk<Promise<void>> {
       Math.ceil(totalCount / MAX_BATCH_COUNT),
     );
     let doneCount = 0;
-    for (const stage of STAGES) {
-      const queue = records.filter(record => getStage(record) === stage);
+    for (const queue of createWriteQueues(records, interruptionCounts)) {
       while (queue.length > 0) {
         const batch = queue.splice(0, batchSize);
         const results = await writeBatch(sendRequest, batch);
         await dispatch(applyChanges(results, resolveWrite));
-        const interruption = results.find(isInterruption);
-        if (interruption) {
-          throw interruption.error;
+        const interruptions = results.filter(isInterruption);
+        for (const {id} of interruptions) {
+          interruptionCounts.set(id, (interruptionCounts.get(id) ?? 0) + 1);
+        }
+        if (interruptions[0]) {
+          throw interruptions[0].error;
         }
         doneCount += batch.length;
         if (totalCount > batchSize) {

@@ -8,14 +8,17 @@ import type {LocalSettings} from '@storage/localSettings';
 import {collectReferencedIds} from './references';
 import {markPending} from './syncStates';
 
-/** Removes the cursor and all records but the unsynced ones and the bag types and locations that those use. */
+/**
+ * Removes the cursor and all records but the unsynced ones and the bag types
+ * and locations that those use. The reminder's setting is kept for the next sign-in.
+ */
 export function removeSyncedData(
   storage: HouseholdStorage,
   household: Household,
   settings: LocalSettings,
 ): Promise<void> {
   const unsyncedRecords = listUnsyncedRecords(household);
-  if (unsyncedRecords.length === 0) {
+  if (unsyncedRecords.length === 0 && settings.reminderLeadDays === null) {
     return storage.clear();
   }
   const referencedIds = collectReferencedIds(unsyncedRecords);
@@ -26,6 +29,11 @@ export function removeSyncedData(
       storage.stageRemovals([record.id]);
     }
   }
-  storage.stageSettings({...settings, syncPosition: null, isRestoring: true});
+  storage.stageSettings({
+    ...settings,
+    reminder: null,
+    syncPosition: null,
+    isRestoring: true,
+  });
   return storage.flush();
 }

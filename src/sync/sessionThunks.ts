@@ -71,10 +71,15 @@ export function restoreSession(): AppThunk<Promise<void>> {
     } catch {
       dispatch(loadFailed('readFailed'));
     }
-    if (getState().storage.status === 'ready') {
-      dispatch(signedIn());
-      dispatch(startSync());
+    if (getState().storage.status !== 'ready') {
+      return;
     }
+    // The profile is missing after a kill during sign-in.
+    if (!getState().household.profile) {
+      void dispatch(updateLocalSettings({isRestoring: true}));
+    }
+    dispatch(signedIn());
+    dispatch(startSync());
   };
 }
 
@@ -84,6 +89,8 @@ export function beginSession(
   {isNewAccount}: {isNewAccount: boolean},
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, {services}) => {
+    // A session that a failed sign-out left behind must never be opened with these tokens.
+    await saveSession(services.keyValueStorage, null);
     await services.tokenStore.save(tokens);
     await saveCodeRequest(services.keyValueStorage, null);
     await saveSession(services.keyValueStorage, {userId: profile.id});

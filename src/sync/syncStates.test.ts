@@ -18,6 +18,10 @@ import {retryRecord} from './syncThunks';
 
 installFakeTimeouts();
 
+function countWrites(server) {
+  return server.requestLines.filter(line => line.startsWith('PUT')).length;
+}
+
 async function setUpPendingEntry() {
   const fixture = await setUpSync();
   const [{id}] = fixture.phone.save(buildConsumption('2027-01-10'));
@@ -71,7 +75,7 @@ test('the delay between attempts doubles', async () => {
 
   for (const milliseconds of [1999, 1, 3999, 1, 7999, 1]) {
     await advanceTime(milliseconds);
-    requestCounts.push(server.requestLines.length);
+    requestCounts.push(countWrites(server));
   }
 
   expect(requestCounts).toEqual([1, 2, 2, 3, 3, 4]);
@@ -84,7 +88,7 @@ test('an outage ends an upload after the requests in flight', async () => {
 
   await phone.sync();
 
-  expect(server.requestLines).toHaveLength(4);
+  expect(countWrites(server)).toBe(4);
 });
 
 describe('a timeout', () => {
