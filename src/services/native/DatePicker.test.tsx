@@ -1,8 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {fireEvent, render, screen} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {Modal, Platform} from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {DatePicker} from './DatePicker';
+
+const INSETS = {top: 62, bottom: 34, left: 0, right: 0};
 
 function renderDatePicker(overrides = {}) {
   const props = {
@@ -17,7 +20,11 @@ function renderDatePicker(overrides = {}) {
     onCancel: jest.fn(),
     ...overrides,
   };
-  render(<DatePicker {...props} />);
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <DatePicker {...props} />
+    </SafeAreaInsetsContext>,
+  );
   return props;
 }
 
@@ -65,6 +72,20 @@ test.each([
     maximumDate,
     locale: 'fr',
   });
+});
+
+test('keeps its buttons above the home indicator', () => {
+  renderDatePicker();
+
+  const {modalStyleIOS} = screen.UNSAFE_getByType(DateTimePickerModal).props;
+  expect(modalStyleIOS.marginBottom).toBe(INSETS.bottom);
+});
+
+test('opens in landscape on an iPad', () => {
+  renderDatePicker();
+
+  const {supportedOrientations} = screen.UNSAFE_getByType(Modal).props;
+  expect(supportedOrientations).toContain('landscape');
 });
 
 test("translates the buttons of Android's dialog", () => {

@@ -1,7 +1,9 @@
 import {renderComponent} from '@dev/testing/renderComponent';
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {showToast, showUndoToast} from './showToast';
+import {ToastCard} from './ToastCard';
 import {ToastHost} from './ToastHost';
 
 function advanceTime(milliseconds: number) {
@@ -24,6 +26,18 @@ it('announces its message', () => {
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Purchase saved',
+  );
+});
+
+it('stays above the keyboard', () => {
+  const keyboardHeight = 300;
+  jest.mocked(useKeyboardState).mockReturnValueOnce(keyboardHeight);
+
+  act(() => showToast('Code sent'));
+
+  const {style} = screen.UNSAFE_getByType(ToastCard).findByType(View).props;
+  expect(StyleSheet.flatten(style).marginBottom).toBeGreaterThan(
+    keyboardHeight,
   );
 });
 
