@@ -3,12 +3,13 @@ import {getGramsPerDay} from '@domain/dailyRate';
 import {sumPurchases} from '@domain/statistics/totals';
 import {getStockQuantity} from '@domain/stock';
 import {fromCents, fromGrams} from '@domain/units';
+import {setColumnRole} from '@files/import/columns';
 import {
   describeFileError,
   describeRowProblem,
 } from '@files/import/describeErrors';
 import {FileError} from '@files/import/errors';
-import {matchColumns, setColumnRole} from '@files/import/matchColumns';
+import {matchColumns} from '@files/import/matchColumns';
 import {listDrafts, planImport} from '@files/import/planImport';
 import {readSheet} from '@files/import/readSheet';
 import {resolveSettings, type Question} from '@files/import/resolveSettings';
@@ -51,7 +52,7 @@ function describeQuestion(question: Question): string {
   }
 }
 
-async function readSheetOrExplain(document: PickedDocument): Promise<Sheet> {
+async function readSheetOrFail(document: PickedDocument): Promise<Sheet> {
   try {
     return await readSheet(document, ignoreProgress);
   } catch (error) {
@@ -141,7 +142,7 @@ export async function createReport(
   document: PickedDocument,
   options: ReportOptions,
 ): Promise<Record<string, unknown>> {
-  const sheet = await readSheetOrExplain(document);
+  const sheet = await readSheetOrFail(document);
   const settings = getSettings(sheet, options);
   const clock = new FakeClock(getLocalDate(options.today, 12));
   const store = await openTestStore(
@@ -169,6 +170,7 @@ export async function createReport(
     })),
     ...listFigures(store.getState()),
     unpricedPurchaseCount: plan.unpricedPurchaseCount,
+    ignoredBagColumns: plan.ignoredBagColumns,
     ...(options.isVerbose && {
       columns: nameColumns(sheet, settings),
       skippedLines: plan.skippedLines,

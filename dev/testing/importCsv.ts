@@ -1,6 +1,6 @@
 import {parseIsoDate} from '@domain/calendar';
 import {applyRecords, EMPTY_HOUSEHOLD, type Household} from '@domain/household';
-import type {StoredRecord, WeightUnit} from '@domain/records';
+import type {EntryFields, StoredRecord, WeightUnit} from '@domain/records';
 import {createVersion} from '@domain/versions';
 import {
   listDrafts,
@@ -65,6 +65,18 @@ export async function planCsv(
     {household, today: IMPORT_TODAY, formatter},
     () => undefined,
   );
+}
+
+/** Returns the planned entries, and rejects if the file has a bad line. */
+export async function planValidEntries(
+  content: string,
+  options?: PlanOptions,
+): Promise<EntryFields[]> {
+  const {entries, errors} = await planCsv(content, options);
+  if (errors.length > 0) {
+    throw new Error(`Unexpected line errors: ${JSON.stringify(errors)}`);
+  }
+  return entries;
 }
 
 /** Returns `household` with the file's valid rows. */

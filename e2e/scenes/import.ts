@@ -9,7 +9,7 @@ const SHEET = `Date,Type,Location,Brand,Bags,Left,Total price
 2024-12-05,Bought,Wood shed,Alpine spruce,20,108.5,151.00
 2024-12-31,Burned,Garage,Standard,37,71.5,`;
 
-const UNTIDY_SHEET = `Date,Bought,Burned,Price
+const SHEET_WITH_ERRORS = `Date,Bought,Burned,Price
 14/09/2024,66,,
 31/10/2024,,12,
 31/11/2024,,20,
@@ -90,7 +90,9 @@ export const scenes: Scene[] = [
   },
   {
     name: 'bad-lines',
-    runSteps: createPickSteps(UNTIDY_SHEET, t => t('import:preview.added')),
+    runSteps: createPickSteps(SHEET_WITH_ERRORS, t =>
+      t('import:preview.added'),
+    ),
   },
   {
     name: 'nothing-new',

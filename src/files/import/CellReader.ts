@@ -4,6 +4,7 @@ import type {EntryKind, WeightUnit} from '@domain/records';
 import {toGrams} from '@domain/units';
 import {unescapeFormula} from '../csv/formulaEscape';
 import {memoize} from '../memoize';
+import {getCell} from './columns';
 import {parseDate, parseTime, splitDateTime} from './dateCell';
 import {RowError} from './errors';
 import {parseKind} from './keywords';
@@ -14,7 +15,6 @@ import {
   type Amount,
   type Unit,
 } from './numberCell';
-import {isBlank} from './text';
 import type {ColumnRole, ImportSettings} from './types';
 
 export type Quantity = {bags: number} | {grams: number};
@@ -47,9 +47,7 @@ export class CellReader {
   }
 
   getCell(cells: string[], role: ColumnRole): string {
-    const index = this.settings.mapping[role];
-    const cell = index === undefined ? '' : (cells[index] ?? '');
-    return isBlank(cell) ? '' : cell;
+    return getCell(cells, this.settings.mapping[role]);
   }
 
   readText(

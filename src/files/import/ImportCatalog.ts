@@ -6,6 +6,7 @@ import {fromGrams, toGrams} from '@domain/units';
 import {v4 as createUuid} from 'uuid';
 import {createCatalogLabels, getNameKey} from '../csv/catalogLabels';
 import {memoize} from '../memoize';
+import {hasColumn} from './columns';
 import type {ImportSettings} from './types';
 
 export type LocationDraft = LocationFields & {id: string};
@@ -21,8 +22,12 @@ export function getFallbackItems(
 ): {location: LocationDraft; bagType: BagTypeDraft} {
   const {locations, bagTypes, entries} = household;
   // An import changes the default bag type, and a second import must read the file as the first did.
-  const statesBagTypes =
-    (mapping.bagType ?? mapping.bagWeight ?? mapping.totalWeight) !== undefined;
+  const statesBagTypes = hasColumn(
+    mapping,
+    'bagType',
+    'bagWeight',
+    'totalWeight',
+  );
   const purchases = statesBagTypes ? [] : filterByKind(entries, 'purchase');
   const location =
     locations.find(({id}) => id === locationId) ?? filterActive(locations)[0];

@@ -1,6 +1,6 @@
+import {getCell, hasColumn} from './columns';
 import {parseKind} from './keywords';
 import {parseAmount} from './numberCell';
-import {isBlank} from './text';
 import type {ColumnMapping, ColumnRole, Sheet} from './types';
 
 const SAMPLE_SIZE = 100;
@@ -17,10 +17,10 @@ interface Sample {
 }
 
 /** Returns the first rows that have a value in the column. */
-export function sampleRows(sheet: Sheet, index: number): string[][] {
+export function listSampleRows(sheet: Sheet, index: number): string[][] {
   const rows: string[][] = [];
   for (const {cells} of sheet.rows) {
-    if (!isBlank(cells[index] ?? '')) {
+    if (getCell(cells, index)) {
       rows.push(cells);
     }
     if (rows.length === SAMPLE_SIZE) {
@@ -31,13 +31,13 @@ export function sampleRows(sheet: Sheet, index: number): string[][] {
 }
 
 /** Whether `predicate` holds for at least half of the column's values. */
-export function isMostly(
+export function matchesMostCells(
   sheet: Sheet,
   index: number,
   predicate: (cell: string, cells: string[]) => unknown,
 ): boolean {
-  const rows = sampleRows(sheet, index);
-  const matches = rows.filter(cells => predicate(cells[index] ?? '', cells));
+  const rows = listSampleRows(sheet, index);
+  const matches = rows.filter(cells => predicate(getCell(cells, index), cells));
   return matches.length > 0 && matches.length >= rows.length / 2;
 }
 
@@ -47,10 +47,10 @@ function listSamples(
   mapping: ColumnMapping,
 ): Sample[] {
   const bagsIndexes = [mapping.purchasedBags, mapping.bags, mapping.burnedBags];
-  return sampleRows(sheet, index).flatMap(cells => {
-    const value = parseAmount(cells[index] ?? '')?.value;
+  return listSampleRows(sheet, index).flatMap(cells => {
+    const value = parseAmount(getCell(cells, index))?.value;
     const bags = bagsIndexes
-      .map(bagsIndex => parseAmount(cells[bagsIndex ?? -1] ?? '')?.value)
+      .map(bagsIndex => parseAmount(getCell(cells, bagsIndex))?.value)
       .find(Boolean);
     return value && bags ? {value: Math.abs(value), bags: Math.abs(bags)} : [];
   });
@@ -101,8 +101,8 @@ function areTotalWeights(samples: Sample[]): boolean {
   );
 }
 
-/** Whether the values of a column with an ambiguous name, such as "Price" or "Type", suit `role`. */
-export function suitsRole(
+/** Whether the values of a column with an ambiguous name, such as "Price" or "Type", fit `role`. */
+export function matchesRole(
   sheet: Sheet,
   index: number,
   role: ColumnRole,
@@ -111,16 +111,16 @@ export function suitsRole(
   const samples = listSamples(sheet, index, mapping);
   switch (role) {
     case 'kind':
-      return sampleRows(sheet, index).some(cells =>
-        parseKind(cells[index] ?? ''),
+      return listSampleRows(sheet, index).some(cells =>
+        parseKind(getCell(cells, index)),
       );
     case 'bags':
       return (
-        (mapping.purchasedBags ?? mapping.burnedBags) === undefined &&
-        isMostly(sheet, index, cell => parseAmount(cell))
+        !hasColumn(mapping, 'purchasedBags', 'burnedBags') &&
+        matchesMostCells(sheet, index, cell => parseAmount(cell))
       );
     case 'bagType':
-      return !isMostly(sheet, index, cell => parseAmount(cell));
+      return !matchesMostCells(sheet, index, cell => parseAmount(cell));
     case 'totalPrice':
       return samples.length === 0 || areTotalPrices(samples);
     case 'totalWeight':

@@ -1,6 +1,7 @@
 import {getLocalDay} from '@domain/calendar';
 import {listLocationIds} from '@domain/entries';
 import type {Entry, EntryFields} from '@domain/records';
+import {hasColumn} from './columns';
 import type {ImportSettings} from './types';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
@@ -26,8 +27,8 @@ export function createDuplicateMatcher(
 ): (entry: EntryFields, time: number) => boolean {
   const hasLocations = (mapping.location ?? locationId) !== undefined;
   const hasBagTypes = (mapping.bagType ?? bagTypeId) !== undefined;
-  const hasWeights = mapping.bagWeight !== undefined;
-  const hasPrices = (mapping.totalPrice ?? mapping.bagPrice) !== undefined;
+  const hasWeights = hasColumn(mapping, 'bagWeight');
+  const hasPrices = hasColumn(mapping, 'totalPrice', 'bagPrice');
   const getDateKey = hasTimes ? getLocalMinute : getLocalDay;
 
   function getKey(entry: EntryFields, time: number): string {

@@ -2,10 +2,11 @@ import type {Day} from '@domain/calendar';
 import {MAX_LENGTHS} from '@domain/limits';
 import type {EntryKind} from '@domain/records';
 import type {CellReader, Quantity} from './CellReader';
+import {hasColumn, QUANTITY_ROLES} from './columns';
 import {splitDateTime} from './dateCell';
 import {RowError} from './errors';
 import {isSummaryLabel} from './keywords';
-import type {ColumnRole, ImportSettings, Sheet, SheetRow} from './types';
+import type {ImportSettings, Sheet, SheetRow} from './types';
 
 /** An entry as the file states it, before it is matched to the household. */
 export interface RowEntry {
@@ -27,13 +28,6 @@ export interface RowEntry {
 
 type Movement = Pick<RowEntry, 'kind' | 'quantity'>;
 
-const QUANTITY_ROLES: ColumnRole[] = [
-  'bags',
-  'purchasedBags',
-  'burnedBags',
-  'totalWeight',
-];
-
 export function isNegative(quantity: Quantity): boolean {
   return ('bags' in quantity ? quantity.bags : quantity.grams) < 0;
 }
@@ -48,8 +42,7 @@ export function createRowReader(
     (count, {cells}) => Math.min(count, cells.length),
     Infinity,
   );
-  const hasColumnPerKind =
-    (mapping.purchasedBags ?? mapping.burnedBags) !== undefined;
+  const hasColumnPerKind = hasColumn(mapping, 'purchasedBags', 'burnedBags');
 
   function isHeadingOrTotal(cells: string[]): boolean {
     const [date] = splitDateTime(reader.getCell(cells, 'date'));
@@ -124,10 +117,12 @@ export function createRowReader(
 
   /** Tells an incomplete entry from a day on which nothing happened. */
   function lacksQuantity(cells: string[]): boolean {
-    const isZero = QUANTITY_ROLES.some(role => reader.getCell(cells, role));
+    const hasQuantityCell = QUANTITY_ROLES.some(role =>
+      reader.getCell(cells, role),
+    );
     const hasKind = reader.getCell(cells, 'kind') !== '';
     return (
-      (!isZero && (hasKind || hasPrice(cells))) ||
+      (!hasQuantityCell && (hasKind || hasPrice(cells))) ||
       /[1-9]/.test(reader.getCell(cells, 'totalPrice'))
     );
   }
@@ -137,7 +132,7 @@ export function createRowReader(
     quantity: Quantity,
     isOnlyMovement: boolean,
   ): number | null {
-    if (mapping.bagWeight !== undefined) {
+    if (hasColumn(mapping, 'bagWeight')) {
       return reader.readGrams(cells, 'bagWeight');
     }
     const totalGrams = isOnlyMovement && reader.readGrams(cells, 'totalWeight');

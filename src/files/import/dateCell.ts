@@ -1,5 +1,5 @@
 import {createMonth, getFirstDay, type Day} from '@domain/calendar';
-import {foldText} from './text';
+import {foldText} from './foldText';
 import type {DateOrder} from './types';
 
 export interface TimeOfDay {
@@ -49,14 +49,14 @@ function createDay(year: number, month: number, day: number): Day | null {
   return exists ? result : null;
 }
 
-function inBothOrders(day: Day | null): DateReadings {
+function createEqualReadings(day: Day | null): DateReadings {
   return {dayFirst: day, monthFirst: day};
 }
 
 function readThreeNumbers(numbers: number[]): DateReadings {
   const [first = 0, second = 0, third = 0] = numbers;
   return first > 999
-    ? inBothOrders(createDay(first, second, third))
+    ? createEqualReadings(createDay(first, second, third))
     : {
         dayFirst: createDay(third, second, first),
         monthFirst: createDay(third, first, second),
@@ -81,7 +81,7 @@ function readSpelledDate(text: string): DateReadings | null {
   const [day = 1] = numbers.filter(
     (_, index) => index !== numbers.indexOf(year),
   );
-  return inBothOrders(createDay(year, month, day));
+  return createEqualReadings(createDay(year, month, day));
 }
 
 /** Parses a date that has no time. A month alone means its first day. */
@@ -92,13 +92,13 @@ export function parseDate(text: string): DateReadings | null {
   }
   const month = NUMERIC_MONTH.exec(text);
   if (month) {
-    return inBothOrders(
+    return createEqualReadings(
       createDay(Number(month[1] ?? month[4]), Number(month[2] ?? month[3]), 1),
     );
   }
   const serial = SERIAL_DATE.exec(text)?.[1];
   return serial
-    ? inBothOrders(Number(serial) - UNIX_EPOCH_SERIAL)
+    ? createEqualReadings(Number(serial) - UNIX_EPOCH_SERIAL)
     : readSpelledDate(text);
 }
 

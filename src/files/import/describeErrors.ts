@@ -24,7 +24,7 @@ export function describeFileError(
   };
 }
 
-function shorten(value: string): string {
+function truncateValue(value: string): string {
   return value.length > MAX_VALUE_LENGTH
     ? `${value.slice(0, MAX_VALUE_LENGTH)}…`
     : value;
@@ -42,7 +42,7 @@ export function describeRowProblem(
 
   return t(`rowErrors.${problem.code}`, {
     ...('role' in problem && {column: t(`columns.${problem.role}`)}),
-    ...('value' in problem && {value: shorten(problem.value)}),
+    ...('value' in problem && {value: truncateValue(problem.value)}),
     ...('amount' in problem && {value: formatAmount(problem.amount)}),
     ...('maxLength' in problem && {maxLength: problem.maxLength}),
     ...('limits' in problem && {

@@ -1,5 +1,6 @@
+import {QUANTITY_ROLES} from './columns';
 import {BAG_WORDS, CONSUMPTION_WORDS, PURCHASE_WORDS} from './keywords';
-import {foldText} from './text';
+import {foldText} from './foldText';
 import type {ColumnRole} from './types';
 
 const DERIVED =
@@ -20,15 +21,16 @@ const FEE =
 const BEFORE_TAX = /\b(ht|netto|excl|sin iva)\b/;
 const TOTAL = /total|gesamt|summe|somme/;
 const EACH = /unit|each|einzel|stuck|\b(pu|cad|cadauno)\b/;
+/** "t" is a tonne, except in "T.T.C.". */
 const BULK =
-  /\b(kg|kilo|lbs?|t|tons?|tonnes?|tonnellata|tonelada|pallet|palette|bancale|pale)\b|(kilo|tonnen|paletten)preis/;
-const WEIGHT = /weight|poids|gewicht|\b(peso|kgs?|kilos?|lbs?|pounds)\b/;
+  /\b(t(?! [tc]\b)|tons?|pales?|palets?)\b|\btonne|tonelada|quintal|pallet|palette|bancal/;
+const WEIGHT = /weight|poids|gewicht|\b(peso|kgs?|lbs?|pounds?)\b|\b(k|ch)ilo/;
 const BAG_SIZE = /\d ?(kg|lb)/;
 const TYPE = /\b(type|tipo|tipologia|art|kind)\b|typ|sackart/;
 const BRAND = /brand|product|marque|produit|marke|sorte|produkt|marca|prodotto/;
 const PELLET = /pellet|granul/;
 const OPERATION =
-  /operat|opera[cz]ion|action|event|movement|mouvement|movimi?ento|transaction|categor|kategorie|nature|vorgang|aktion|buchung|bewegung|causale|concepto/;
+  /operat|opera[cz]ion|action|event|movement|mouvement|movimi?ento|transaction|categor|kategorie|nature|vorgang|aktion|buchung|bewegung|causale|concepto|change|varia[tzc]ion|anderung/;
 const LOCATION =
   /location|storage|\b(place|where|from|lieu|ort|sitio|luogo|posto|lugar)\b|emplacement|endroit|stockage|lager|standort|deposito|magazzino|ubica[cz]ion|posizione|almacen/;
 const DESTINATION = /^(to|vers|nach)\b|destin|arriv(ee|o)|ziel/;
@@ -37,7 +39,7 @@ const SUPPLIER =
 const NOTE =
   /\bnot(es?|as?|iz|izen)\b|comm?ent|remar[kq]|\bmemo|descri|observa|osserva|bemerk|kommentar|anmerk/;
 const QUANTITY =
-  /quantit|cantidad|anzahl|menge|nombre|number|numero|\b(qty|qte|qta|nb|count|stuck|units|unidades|pezzi)\b/;
+  /quantit|cantidad|anzahl|menge|nombre|number|numero|\b(qty|qte|q ?ta|cant|anz|nbre?|nb|count|stk|stuck|units|unidades|pezzi)\b/;
 const STOCK = /stock/;
 
 /**
@@ -54,9 +56,11 @@ const RULES: [patterns: RegExp[], roles: ColumnRole[]][] = [
   [[DATE], ['date']],
   [[PRICE, BAG_SIZE, BAG_WORDS], ['bagPrice']],
   [[PRICE, BULK], []],
+  [[PRICE, WEIGHT], []],
   [[PRICE, TOTAL], ['totalPrice']],
   [[PRICE, BAG_WORDS], ['bagPrice']],
   [[PRICE, EACH], ['bagPrice']],
+  [[/\bgasto\b/, BAG_WORDS], ['burnedBags']],
   [[PAYMENT], ['totalPrice']],
   [[PRICE], ['totalPrice', 'bagPrice']],
   [[UNRELATED], []],
@@ -64,6 +68,7 @@ const RULES: [patterns: RegExp[], roles: ColumnRole[]][] = [
   [[NOTE], ['note']],
   [[DESTINATION], ['toLocation']],
   [[LOCATION], ['location']],
+  [[BULK], []],
   [[WEIGHT, TYPE], ['bagTypeWeight']],
   [[TYPE, BAG_WORDS], ['bagType']],
   [[TYPE, PELLET], ['bagType']],
@@ -96,4 +101,9 @@ export function listHeaderRoles(name: string): ColumnRole[] {
     patterns.every(pattern => pattern.test(text)),
   );
   return rule?.[1] ?? [];
+}
+
+export function isQuantityName(name: string): boolean {
+  const [role] = listHeaderRoles(name);
+  return role !== undefined && QUANTITY_ROLES.includes(role);
 }

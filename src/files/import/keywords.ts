@@ -1,5 +1,5 @@
 import type {EntryKind} from '@domain/records';
-import {foldText} from './text';
+import {foldText} from './foldText';
 
 /*
  * Patterns for text from `foldText`, in English, French, German, Italian and
@@ -13,7 +13,7 @@ export const PURCHASE_WORDS =
   /purchas|bought|\bbuy|deliver|receiv|\badded|restock|^(stock |bags )?in$|achat|achet|livr(aison|es?\b)|entree|kauf|liefer(ung|menge)|geliefert|zugang|eingang|acquist|compra|consegna|\bcaric|entrat|entrada|entrega/;
 
 export const CONSUMPTION_WORDS =
-  /consum|\bburn|\buse[ds]?\b|usage|^(stock |bags )?out$|\bconso|brul|utilis|sortie|verbra|verheiz|abgang|ausgang|entnahme|bruciat|\busat|utiliz|scaric|uscit|quemad|\busad|\buso\b|gastados|salida/;
+  /consum|\bburn|\buse[ds]?\b|usage|^(stock |bags )?out$|\bconso|brul|utilis|sortie|verbra|verheiz|abgang|ausgang|entnahme|bruciat|\busat|utiliz|scaric|uscit|quemad|\busad|\buso\b|\bgast(o|ad[oa]s?)\b|salida/;
 
 /** Corrections come first, because "opening stock bought earlier" is no purchase. */
 const KIND_WORDS: [EntryKind, RegExp][] = [
@@ -30,7 +30,7 @@ const KIND_WORDS: [EntryKind, RegExp][] = [
 ];
 
 const SUMMARY_WORDS =
-  /^(sub ?|sous |grand )?tota(l|ux)|^(sum|somme|somma|suma|average|moyenne|media|promedio)\b|summe|gesamt|durchschnitt/;
+  /^(sub ?|sous |grand )?tota(l|ux)|total$|^(sum|somme|somma|suma|average|moyenne|media|promedio)\b|summe|gesamt|durchschnitt/;
 
 export function parseKind(cell: string): EntryKind | null {
   const text = foldText(cell);

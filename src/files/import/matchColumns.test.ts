@@ -1,6 +1,7 @@
 import {readCsv} from '@dev/testing/importCsv';
+import {setColumnRole} from './columns';
 import {listHeaderRoles} from './headerRoles';
-import {matchColumns, setColumnRole} from './matchColumns';
+import {listIgnoredBagColumns, matchColumns} from './matchColumns';
 
 async function matchCsv(text: string) {
   return matchColumns(await readCsv(text));
@@ -16,6 +17,7 @@ const NAMES_BY_ROLE = {
     'Nº de sacos',
     'Sacs (15 kg)',
     'Qty',
+    'Q.tà',
   ],
   purchasedBags: [
     'Bags in',
@@ -34,6 +36,7 @@ const NAMES_BY_ROLE = {
     'Consumati',
     'Quemados',
     'Sacs/jour',
+    'Gasto (sacos)',
   ],
   totalPrice: [
     'Total cost',
@@ -41,6 +44,7 @@ const NAMES_BY_ROLE = {
     'Montant TTC',
     'Gesamtpreis',
     'Importo',
+    'Total T.T.C.',
     'Importe (€)',
   ],
   bagPrice: [
@@ -78,6 +82,10 @@ it.each([
   'Invoice number',
   'N° de facture',
   'Number of days',
+  'Nb palettes',
+  'Sacos por palet',
+  'Menge (t)',
+  'Prezzo al quintale',
 ])('ignores %s', name => {
   expect(listHeaderRoles(name)).toEqual([]);
 });
@@ -176,6 +184,16 @@ it('finds dates and kinds under unknown names', async () => {
     kind: 0,
     date: 1,
   });
+});
+
+it('names a second column of burned bags as ignored, but not their weight', async () => {
+  const sheet = await readCsv(
+    'Date,Used upstairs,Used downstairs,Used (kg)\n2026-11-20,1,2,45',
+  );
+
+  expect(listIgnoredBagColumns(sheet, matchColumns(sheet))).toEqual([
+    'Used downstairs',
+  ]);
 });
 
 it('moves a role from one column to another', () => {

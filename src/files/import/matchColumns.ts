@@ -1,9 +1,9 @@
-import {isMostly, isRunningTotal, suitsRole} from './columnContent';
+import {matchesMostCells, isRunningTotal, matchesRole} from './columnContent';
+import {getCell, hasColumn, hasKindColumn, setColumnRole} from './columns';
 import {isDate} from './dateCell';
-import {listHeaderRoles} from './headerRoles';
+import {isQuantityName, listHeaderRoles} from './headerRoles';
 import {parseKind} from './keywords';
-import {listUnits} from './numberCell';
-import {isBlank} from './text';
+import {listUnits, parseAmount} from './numberCell';
 import type {ColumnMapping, ColumnRole, Sheet} from './types';
 
 interface Column {
@@ -13,16 +13,23 @@ interface Column {
   hasWeightUnit: boolean;
 }
 
-/** Gives the column at `index` the role, which any other column loses. Null ignores the column. */
-export function setColumnRole(
+function hasWeightUnit(name: string): boolean {
+  return ['kg', 'lb'].includes(listUnits(name)[0] ?? '');
+}
+
+/** Names the columns that count bags but have no role, such as a second stove's. */
+export function listIgnoredBagColumns(
+  sheet: Sheet,
   mapping: ColumnMapping,
-  index: number,
-  role: ColumnRole | null,
-): ColumnMapping {
-  const otherColumns = Object.fromEntries(
-    Object.entries(mapping).filter(([, otherIndex]) => otherIndex !== index),
+): string[] {
+  const mappedIndexes = Object.values(mapping);
+  return sheet.header.filter(
+    (name, index) =>
+      !mappedIndexes.includes(index) &&
+      isQuantityName(name) &&
+      !hasWeightUnit(name) &&
+      matchesMostCells(sheet, index, cell => parseAmount(cell)),
   );
-  return role ? {...otherColumns, [role]: index} : otherColumns;
 }
 
 /** "Day" may hold weekdays, so the date column is the one that holds dates. */
@@ -30,7 +37,7 @@ function findDateColumn(sheet: Sheet, columns: Column[]): Column | undefined {
   const namedColumns = columns.filter(({roles}) => roles.includes('date'));
   return (
     [...namedColumns, ...columns].find(({index}) =>
-      isMostly(sheet, index, isDate),
+      matchesMostCells(sheet, index, isDate),
     ) ?? namedColumns[0]
   );
 }
@@ -60,8 +67,8 @@ function findKindColumn(
   return columns.find(
     ({index, roles}) =>
       roles.every(role => role === 'note') &&
-      isMostly(sheet, dateIndex, (_date, cells) =>
-        parseKind(cells[index] ?? ''),
+      matchesMostCells(sheet, dateIndex, (_date, cells) =>
+        parseKind(getCell(cells, index)),
       ),
   );
 }
@@ -78,8 +85,10 @@ function resolveBagsColumn(
   }
   const role = purchasedBags === undefined ? 'purchasedBags' : 'burnedBags';
   const isCounterpart =
-    mapping[role] === undefined &&
-    !isMostly(sheet, otherIndex, (_cell, cells) => !isBlank(cells[bags] ?? ''));
+    !hasColumn(mapping, role) &&
+    !matchesMostCells(sheet, otherIndex, (_cell, cells) =>
+      getCell(cells, bags),
+    );
   return setColumnRole(mapping, bags, isCounterpart ? role : null);
 }
 
@@ -88,7 +97,7 @@ export function matchColumns(sheet: Sheet): ColumnMapping {
   const allColumns = sheet.header.map((name, index) => ({
     index,
     roles: listHeaderRoles(name),
-    hasWeightUnit: ['kg', 'lb'].includes(listUnits(name)[0] ?? ''),
+    hasWeightUnit: hasWeightUnit(name),
   }));
   const dateColumn = findDateColumn(sheet, allColumns);
   const columns = allColumns.filter(
@@ -101,18 +110,16 @@ export function matchColumns(sheet: Sheet): ColumnMapping {
   )) {
     const role = roles.find(
       candidate =>
-        mapping[candidate] === undefined &&
-        suitsRole(sheet, index, candidate, mapping),
+        !hasColumn(mapping, candidate) &&
+        matchesRole(sheet, index, candidate, mapping),
     );
     mapping = setColumnRole(mapping, index, role ?? null);
   }
   if (dateColumn) {
     mapping = setColumnRole(mapping, dateColumn.index, 'date');
-    const hasKinds =
-      (mapping.kind ?? mapping.purchasedBags ?? mapping.burnedBags) !==
-      undefined;
     const kindColumn =
-      !hasKinds && findKindColumn(sheet, columns, dateColumn.index);
+      !hasKindColumn(mapping) &&
+      findKindColumn(sheet, columns, dateColumn.index);
     mapping = kindColumn
       ? setColumnRole(mapping, kindColumn.index, 'kind')
       : mapping;

@@ -1,7 +1,7 @@
 import {parseNumber} from '@domain/numberInput';
 import type {WeightUnit} from '@domain/records';
 import {BAG_WORDS} from './keywords';
-import {foldText} from './text';
+import {foldText} from './foldText';
 import type {DecimalSign} from './types';
 
 export type Unit = WeightUnit | 'bags' | 'money';
@@ -14,7 +14,7 @@ export interface Amount {
 const UNIT_WORDS: [Unit, RegExp][] = [
   ['bags', BAG_WORDS],
   ['bags', /^(x|pcs?|stk|stuck|pz|uds?)$/],
-  ['kg', /\b(kgs?|kilos?)\b/],
+  ['kg', /\bkgs?\b|\b(k|ch)il[oi]/],
   ['lb', /\b(lbs?|pounds?)\b/],
   ['money', /^((us|ca?)?\$|[€£]|euros?|eur|chf|usd|gbp|cad|s?fr|kr)$/],
 ];
@@ -31,11 +31,12 @@ export function listUnits(text: string): Unit[] {
   );
 }
 
-/** Rewrites "1½", "7€50" and "72,–" with plain digits. */
+/** Rewrites "1½", "7€50", "72,–" and the accountant's "(2)" with plain digits. */
 function normalizeDigits(cell: string): string {
   return cell
     .replace(/^(\d*) ?½|^(?:(\d+) )?1\/2\b/, '0$1$2.5')
     .normalize('NFKC')
+    .replace(/^([^\d(]*)\((.+)\)$/, '-$1$2')
     .replace(/^(\d+) ?€ ?(\d\d)$/, '$1,$2 €')
     .replace(/(\d)[.,][-–—]+/, '$1');
 }

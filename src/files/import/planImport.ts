@@ -5,7 +5,8 @@ import type {EntryFields} from '@domain/records';
 import {calculateStock, type Stock} from '@domain/stock';
 import type {RecordDraft} from '@domain/versions';
 import type {Formatter} from '@i18n/formatter';
-import {forEachBatch} from './batches';
+import {getCell, hasColumn} from './columns';
+import {forEachBatch} from './forEachBatch';
 import {CellReader} from './CellReader';
 import {createDuplicateMatcher} from './createDuplicateMatcher';
 import {createEntryBuilder} from './createEntryBuilder';
@@ -18,6 +19,7 @@ import {
   type BagTypeDraft,
   type LocationDraft,
 } from './ImportCatalog';
+import {listIgnoredBagColumns} from './matchColumns';
 import type {ImportSettings, ProgressListener, Sheet} from './types';
 
 export interface ImportContext {
@@ -39,6 +41,7 @@ export interface ImportPlan {
   unpricedPurchaseCount: number;
   /** Headings, totals and days without bags. */
   skippedLines: number[];
+  ignoredBagColumns: string[];
   errors: LineError[];
   /** The household's stock after the import. */
   stock: Stock;
@@ -80,8 +83,8 @@ function sortByDay(rows: readonly RowEntry[]): RowEntry[] {
 
 function hasTimes({rows}: Sheet, {mapping}: ImportSettings): boolean {
   return (
-    mapping.time !== undefined ||
-    rows.some(({cells}) => splitDateTime(cells[mapping.date ?? -1] ?? '')[1])
+    hasColumn(mapping, 'time') ||
+    rows.some(({cells}) => splitDateTime(getCell(cells, mapping.date))[1])
   );
 }
 
@@ -154,6 +157,7 @@ export async function planImport(
         row.kind === 'purchase' && (row.totalPrice ?? row.bagPrice) === null,
     ).length,
     skippedLines,
+    ignoredBagColumns: listIgnoredBagColumns(sheet, settings.mapping),
     errors: readErrors
       .concat(buildErrors)
       .sort((first, second) => first.line - second.line),

@@ -18,7 +18,6 @@ describe('encodings', () => {
     ['UTF-8 with a byte-order mark', Buffer.from(`\uFEFF${TEXT}`)],
     ['ISO-8859-1', Buffer.from(TEXT, 'latin1')],
     ['UTF-16LE', Buffer.from(`\uFEFF${TEXT}`, 'utf16le')],
-    ['UTF-16LE without a byte-order mark', Buffer.from(TEXT, 'utf16le')],
     ['UTF-16BE', Buffer.from(`\uFEFF${TEXT}`, 'utf16le').swap16()],
   ])('reads %s', async (_name, bytes) => {
     expect(await readCells(bytes)).toEqual([CELLS]);
@@ -91,6 +90,7 @@ describe('refusals', () => {
     ['empty', '\uFEFF;;\r\n\r\n'],
     ['noRows', 'date,bags\n'],
     ['workbook', 'PK\x03\x04\x14\x00'],
+    ['notATable', Buffer.from(TEXT, 'utf16le')],
     ['notATable', 'Remember to order pellets\n'],
     ['notATable', Uint8Array.from({length: 2000}, (_, index) => index * 131)],
   ])('refuses with %s', async (code, content) => {

@@ -1,11 +1,13 @@
+import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 import type {PickedDocument} from '@services/services';
-import {decodeText} from './decodeText';
+import isUtf8 from 'isutf8';
 import {FileError, MAX_FILE_MEGABYTES, MAX_ROW_COUNT} from './errors';
 import {
   findTableStart,
   HEADER_SEARCH_ROW_COUNT,
   scoreHeader,
 } from './findHeader';
+import {addGroupNames, joinDateColumns, stackTables} from './normalizeLayout';
 import {parseRows, previewRows} from './parseRows';
 import type {ProgressListener, Sheet} from './types';
 
@@ -42,7 +44,11 @@ async function readText(document: PickedDocument): Promise<string> {
   ) {
     throw new FileError('workbook');
   }
-  const rawText = decodeText(bytes);
+  // A byte-order mark, which all UTF-16 from spreadsheets has, overrides the encoding.
+  const rawText = legacyHookDecode(
+    bytes,
+    isUtf8(bytes) ? 'utf-8' : 'windows-1252',
+  );
   const text = rawText.replace(CONTROL_CHARACTERS, '');
   if (text.length < rawText.length * MIN_TEXT_RATIO) {
     throw new FileError('notATable');
@@ -89,7 +95,10 @@ export async function readSheet(
   }
   const columnCount = Math.max(...firstRows.map(cells => cells.length));
   const header = start.hasHeader
-    ? (firstRows[start.index - 1] as string[])
+    ? addGroupNames(
+        firstRows[start.index - 1] ?? [],
+        firstRows[start.index - 2] ?? [],
+      )
     : new Array<string>(columnCount).fill('');
-  return {header, rows};
+  return stackTables(joinDateColumns({header, rows}));
 }

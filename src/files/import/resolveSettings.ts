@@ -1,7 +1,7 @@
+import {findMissingColumn, getCell, hasColumn, hasKindColumn} from './columns';
 import {parseDate, splitDateTime} from './dateCell';
 import {matchColumns} from './matchColumns';
 import {findDecimalSign, parseAmount} from './numberCell';
-import {isBlank} from './text';
 import {
   DATE_ORDERS,
   type ColumnMapping,
@@ -46,7 +46,7 @@ const MIN_USUAL_PURCHASE_BAGS = 5;
 function listDistinctCells(sheet: Sheet, index: number | undefined): string[] {
   return index === undefined
     ? []
-    : [...new Set(sheet.rows.map(row => row.cells[index] ?? ''))];
+    : [...new Set(sheet.rows.map(row => getCell(row.cells, index)))];
 }
 
 function detectDateOrder(
@@ -87,8 +87,9 @@ function detectDecimalSign(
   const provenSigns = new Set<DecimalSign>();
   let example: string | undefined;
   // The total weight is read only where no bag weight is given.
-  const weightRoles: ColumnRole[] =
-    mapping.bagWeight === undefined ? ['totalWeight'] : [];
+  const weightRoles: ColumnRole[] = hasColumn(mapping, 'bagWeight')
+    ? []
+    : ['totalWeight'];
   for (const role of [...NUMBER_ROLES, ...weightRoles]) {
     for (const cell of listDistinctCells(sheet, mapping[role])) {
       const sign = findDecimalSign(cell);
@@ -107,8 +108,8 @@ function guessKindRule(
   sheet: Sheet,
   mapping: ColumnMapping,
 ): KindRule | undefined {
-  const quantityIndex = mapping.bags ?? mapping.totalWeight ?? -1;
-  const priceIndex = mapping.totalPrice ?? mapping.bagPrice ?? -1;
+  const quantityIndex = mapping.bags ?? mapping.totalWeight;
+  const priceIndex = mapping.totalPrice ?? mapping.bagPrice;
   const quantities = listDistinctCells(sheet, quantityIndex).flatMap(
     cell => parseAmount(cell)?.value ?? [],
   );
@@ -116,33 +117,13 @@ function guessKindRule(
     return 'bySign';
   }
   const rows = sheet.rows.filter(({cells}) =>
-    /\d/.test(cells[quantityIndex] ?? ''),
+    /\d/.test(getCell(cells, quantityIndex)),
   );
-  const isPriced = rows.every(({cells}) => !isBlank(cells[priceIndex] ?? ''));
-  const looksPurchased =
-    mapping.supplier !== undefined ||
+  const isPriced = rows.every(({cells}) => getCell(cells, priceIndex));
+  const isLikelyPurchase =
+    hasColumn(mapping, 'supplier') ||
     quantities.every(quantity => quantity >= MIN_USUAL_PURCHASE_BAGS);
-  return isPriced && looksPurchased ? 'purchase' : undefined;
-}
-
-function hasAnyRole(mapping: ColumnMapping, roles: ColumnRole[]): boolean {
-  return roles.some(role => mapping[role] !== undefined);
-}
-
-export function findMissingColumn(
-  mapping: ColumnMapping,
-): ResolvedSettings['missingColumn'] {
-  if (mapping.date === undefined) {
-    return 'date';
-  }
-  return hasAnyRole(mapping, [
-    'bags',
-    'purchasedBags',
-    'burnedBags',
-    'totalWeight',
-  ])
-    ? null
-    : 'bags';
+  return isPriced && isLikelyPurchase ? 'purchase' : undefined;
 }
 
 /** Completes the user's `choices` with what the sheet itself shows. */
@@ -153,11 +134,7 @@ export function resolveSettings(
   const mapping = choices.mapping ?? matchColumns(sheet);
   const dateOrder = detectDateOrder(sheet, mapping);
   const decimalSign = detectDecimalSign(sheet, mapping);
-  const needsKindRule = !hasAnyRole(mapping, [
-    'kind',
-    'purchasedBags',
-    'burnedBags',
-  ]);
+  const needsKindRule = !hasKindColumn(mapping);
   const settings: ImportSettings = {
     ...choices,
     mapping,

@@ -1,14 +1,11 @@
 import type {FakeServices} from '@dev/fakes/createFakeServices';
+import {pressButton, selectRadio} from '@dev/testing/entryActions';
 import {loadHousehold} from '@dev/testing/loadHousehold';
 import {buildPurchase, CELLAR, GARAGE} from '@dev/testing/recordBuilders';
 import {renderApp} from '@dev/testing/renderApp';
+import {openSettings} from '@dev/testing/settingsSteps';
 import type {StoredRecord} from '@domain/records';
-import {
-  fireEvent,
-  fireEventAsync,
-  screen,
-  within,
-} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {ImportScreen} from './ImportScreen';
 
 const SHEET = [
@@ -17,37 +14,42 @@ const SHEET = [
   '2026-11-20,,2.5,,Shed,Oak',
 ].join('\n');
 
-async function press(name: string | RegExp, role = 'button') {
-  await fireEventAsync.press(await screen.findByRole(role, {name}));
-}
-
 async function openImport(records: StoredRecord[] = []) {
   const services = await renderApp({records});
-  await press('Settings', 'tab');
-  await press(/^Import/);
+  await openSettings(/^Import/);
   return services;
 }
 
 async function pickFile(content: string, records?: StoredRecord[]) {
   const services = await openImport(records);
   services.documentPicker.selectFile('pellets.csv', content);
-  await press('Choose a file');
+  await pressButton('Choose a file');
   return services;
 }
 
 async function confirmImport(services: FakeServices) {
-  await press(/^Import \d/);
+  await pressButton(/^Import \d/);
   await screen.findByText(/imported$/);
   return loadHousehold(services);
 }
 
 describe('preview', () => {
-  it('shows the resulting stock and what is new', async () => {
+  it('shows the resulting stock', async () => {
     await pickFile(SHEET, [buildPurchase('2026-08-01', {bags: 10})]);
 
     expect(await screen.findByText('73.5 bags')).toBeOnTheScreen();
-    expect(screen.getByText('€462.00')).toBeOnTheScreen();
-    expect(screen.getByText('Shed')).toBeOnTheScreen();
+  });
+
+  it('shows what the purchases cost', async () => {
+    await pickFile(SHEET);
+
+    expect(await screen.findByText('€462.00')).toBeOnTheScreen();
+  });
+
+  it('names the new location and bag type', async () => {
+    await pickFile(SHEET);
+
+    expect(await screen.findByText('Shed')).toBeOnTheScreen();
     expect(screen.getByText('Oak (15 kg)')).toBeOnTheScreen();
   });
 
@@ -71,9 +73,17 @@ describe('preview', () => {
     expect(screen.getByText('Import 1 entry')).toBeOnTheScreen();
   });
 
+  it('warns of a column of bags that it leaves out', async () => {
+    await pickFile('date,used upstairs,used downstairs\n2026-11-20,1,2');
+
+    expect(
+      await screen.findByText(/^The column “used downstairs” is not imported/),
+    ).toBeOnTheScreen();
+  });
+
   it('shows further bad lines on request', async () => {
     await pickFile(`date,burned\n${'2026-11-20,lots\n'.repeat(8)}`);
-    await press('Show more');
+    await pressButton('Show more');
 
     expect(screen.getByText('Line 9')).toBeOnTheScreen();
   });
@@ -93,8 +103,8 @@ describe('preview', () => {
       GARAGE,
       CELLAR,
     ]);
-    await press('Location, Garage');
-    await press('Cellar', 'radio');
+    await pressButton('Location, Garage');
+    await selectRadio('Cellar');
     await screen.findByRole('button', {name: 'Location, Cellar'});
 
     expect((await confirmImport(services)).entries).toMatchObject([
@@ -127,7 +137,7 @@ describe('confirming', () => {
   it('removes the entries, the location and the bag type on Undo', async () => {
     const services = await pickFile(SHEET);
     await confirmImport(services);
-    await press('Undo import');
+    await pressButton('Undo import');
     await screen.findByText('Import 2 entries');
 
     expect(await loadHousehold(services)).toMatchObject({
@@ -140,7 +150,7 @@ describe('confirming', () => {
   it('shows a failed write', async () => {
     const services = await pickFile(SHEET);
     services.keyValueStorage.writeError = new Error('Disk full');
-    await press('Import 2 entries');
+    await pressButton('Import 2 entries');
     await screen.findByText('2 entries imported');
 
     const result = within(screen.UNSAFE_getByType(ImportScreen));
@@ -155,8 +165,8 @@ describe('confirming', () => {
 describe('questions', () => {
   it('asks which day an ambiguous date is', async () => {
     const services = await pickFile('date,bought\n03/11/2026,66');
-    await press(/^Month first.*March/, 'radio');
-    await press('Continue');
+    await selectRadio(/^Month first.*March/);
+    await pressButton('Continue');
 
     expect((await confirmImport(services)).entries).toMatchObject([
       {date: '2026-03-11'},
@@ -165,32 +175,37 @@ describe('questions', () => {
 
   it('asks what the rows are when no column says so', async () => {
     const services = await pickFile('date,bags\n2026-11-20,2');
-    await press(/^Bags burned/, 'radio');
-    await press('Continue');
+    await selectRadio(/^Bags burned/);
+    await pressButton('Continue');
 
     expect((await confirmImport(services)).entries).toMatchObject([
       {kind: 'consumption'},
     ]);
   });
 
-  it('asks for a column that it cannot match', async () => {
-    const services = await pickFile('date,stove\n2026-11-20,2');
+  it('does not continue without a column of bags', async () => {
+    await pickFile('date,stove\n2026-11-20,2');
+
     expect(
       await screen.findByRole('button', {name: 'Continue'}),
     ).toBeDisabled();
-    await press(/^stove/);
-    await press('Bags burned', 'radio');
-    await press('Continue');
+  });
+
+  it('asks for a column that it cannot match', async () => {
+    const services = await pickFile('date,stove\n2026-11-20,2');
+    await pressButton(/^stove/);
+    await selectRadio('Bags burned');
+    await pressButton('Continue');
 
     expect((await confirmImport(services)).entries).toMatchObject([{bags: 2}]);
   });
 
   it('lets the user correct a matched column', async () => {
     const services = await pickFile('date,bought,total\n2026-09-20,2,7');
-    await press(/^Columns/);
-    await press(/^total/);
-    await press('Price per bag', 'radio');
-    await press('Continue');
+    await pressButton(/^Columns/);
+    await pressButton(/^total/);
+    await selectRadio('Price per bag');
+    await pressButton('Continue');
 
     expect((await confirmImport(services)).entries).toMatchObject([
       {totalPrice: 14},
@@ -199,8 +214,8 @@ describe('questions', () => {
 
   it('goes back from the columns to the preview', async () => {
     await pickFile(SHEET);
-    await press(/^Columns/);
-    await press('Back');
+    await pressButton(/^Columns/);
+    await pressButton('Back');
 
     expect(await screen.findByText('Import 2 entries')).toBeOnTheScreen();
   });
@@ -214,7 +229,7 @@ describe('picking', () => {
       byteCount: 1,
       readBytes: () => new Promise(() => {}),
     };
-    await press('Choose a file');
+    await pressButton('Choose a file');
 
     expect(
       await screen.findByRole('progressbar', {name: 'Reading the file'}),
@@ -245,7 +260,7 @@ describe('picking', () => {
   it('explains a failure of the picker', async () => {
     const services = await openImport();
     services.documentPicker.error = new Error('Provider unavailable');
-    await press('Choose a file');
+    await pressButton('Choose a file');
 
     expect(
       await screen.findByText('The file could not be opened'),
@@ -256,7 +271,7 @@ describe('picking', () => {
     const services = await pickFile(SHEET);
     await screen.findByText('Import 2 entries');
     services.documentPicker.document = null;
-    await press('File, pellets.csv');
+    await pressButton('File, pellets.csv');
 
     expect(await screen.findByText('Import 2 entries')).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import {forEachBatch} from '@files/import/batches';
+import {forEachBatch} from '@files/import/forEachBatch';
 import {
   listDrafts,
   planImport,

@@ -1,8 +1,9 @@
 import type {Option} from '@components/organisms/OptionSheet';
 import type {EntryFields, EntryKind} from '@domain/records';
 import {toCents} from '@domain/units';
+import {hasColumn} from '@files/import/columns';
 import {parseDate} from '@files/import/dateCell';
-import {sampleRows} from '@files/import/columnContent';
+import {listSampleRows} from '@files/import/columnContent';
 import {parseAmount} from '@files/import/numberCell';
 import type {Question} from '@files/import/resolveSettings';
 import {
@@ -58,7 +59,7 @@ export function formatShortList(items: readonly (string | number)[]): string {
 
 function formatSamples(sheet: Sheet, index: number): string {
   const [first = '', ...others] = new Set(
-    sampleRows(sheet, index).map(cells => cells[index]),
+    listSampleRows(sheet, index).map(cells => cells[index]),
   );
   let text = first.slice(0, MAX_SAMPLES_LENGTH);
   for (const sample of others.slice(0, 2)) {
@@ -123,8 +124,7 @@ export function listAnswers(
     case 'kindRule':
       return KIND_RULES.filter(
         rule =>
-          rule !== 'byPrice' ||
-          (mapping.totalPrice ?? mapping.bagPrice) !== undefined,
+          rule !== 'byPrice' || hasColumn(mapping, 'totalPrice', 'bagPrice'),
       ).map(rule => createOption(rule, t(`kindRules.${rule}`)));
   }
 }

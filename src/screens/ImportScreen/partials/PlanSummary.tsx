@@ -46,7 +46,7 @@ export function PlanSummary({plan}: {plan: ImportPlan}): ReactElement {
       value={formatter.formatNumber(stock.bags)}
       unit={formatter.formatBagUnit(stock.bags)}
       aside={formatter.formatWeight(stock.grams)}
-      caption={formatRange(dayRange, formatter)}
+      caption={t('preview.range', {range: formatRange(dayRange, formatter)})}
       figures={[
         {
           label: t('preview.stockNow'),

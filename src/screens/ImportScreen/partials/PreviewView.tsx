@@ -8,9 +8,10 @@ import {formatCount} from '../mappers';
 import {AdditionsCard} from './AdditionsCard';
 import {BadLines} from './BadLines';
 import {ImportFrame} from './ImportFrame';
-import {PlanNotices} from './PlanNotices';
 import {PlanSummary} from './PlanSummary';
+import {PlanWarnings} from './PlanWarnings';
 import {ReadingCard, type ReadingCardProps} from './ReadingCard';
+import {SkippedRows} from './SkippedRows';
 
 interface PreviewViewProps extends ReadingCardProps {
   plan: ImportPlan;
@@ -43,13 +44,14 @@ export function PreviewView({
       }>
       <PlanSummary plan={plan} />
       {plan.errors.length > 0 && <BadLines errors={plan.errors} />}
+      <PlanWarnings plan={plan} />
       {entryCount > 0 && (
         <>
           <SectionTitle title={t('preview.added')} />
           <AdditionsCard plan={plan} />
         </>
       )}
-      <PlanNotices plan={plan} />
+      <SkippedRows plan={plan} />
       <SectionTitle title={t('preview.reading')} />
       <ReadingCard {...readingProps} />
     </ImportFrame>

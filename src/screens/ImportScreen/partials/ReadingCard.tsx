@@ -2,6 +2,7 @@ import {ListCard} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
 import {PickerRow} from '@components/organisms/PickerRow';
 import {toGrams} from '@domain/units';
+import {hasColumn} from '@files/import/columns';
 import {getFallbackItems} from '@files/import/ImportCatalog';
 import type {ImportSettings} from '@files/import/types';
 import {useFormatter} from '@i18n/FormatterContext';
@@ -88,7 +89,7 @@ export function ReadingCard({
           onChange={answer => onChange({[question.topic]: answer})}
         />
       ))}
-      {mapping.location === undefined && (
+      {!hasColumn(mapping, 'location') && (
         <PickerRow
           icon="warehouse"
           label={t('columns.location')}
@@ -97,7 +98,7 @@ export function ReadingCard({
           onChange={id => onChange({locationId: id})}
         />
       )}
-      {(mapping.bagType ?? mapping.bagWeight) === undefined && (
+      {!hasColumn(mapping, 'bagType', 'bagWeight') && (
         <PickerRow
           icon="layers-triple"
           label={t('columns.bagType')}

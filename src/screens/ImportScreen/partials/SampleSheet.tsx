@@ -1,14 +1,13 @@
 import {Divider} from '@components/atoms/Divider';
 import {Text} from '@components/atoms/Text';
-import {createMonth, getFirstDay} from '@domain/calendar';
 import {useFormatter} from '@i18n/FormatterContext';
+import {useAppSelector} from '@store/hooks';
+import {selectToday} from '@store/householdSelectors';
 import {RADII, SHADOWS, SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 import {Fragment, type ComponentProps, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-
-const FIRST_DAY = getFirstDay(createMonth(2000, 10));
 
 interface SampleRowProps extends ComponentProps<typeof Text> {
   cells: string[];
@@ -24,7 +23,7 @@ function SampleRow({cells, ...textProps}: SampleRowProps): ReactElement {
           isTabular
           align={index > 0 ? 'right' : undefined}
           maxFontSizeMultiplier={1}
-          style={styles.cell}>
+          style={index > 0 ? styles.cell : styles.dateCell}>
           {cell}
         </Text>
       ))}
@@ -36,7 +35,8 @@ function SampleRow({cells, ...textProps}: SampleRowProps): ReactElement {
 export function SampleSheet(): ReactElement {
   const {t} = useTranslation('import');
   const {colors} = useTheme();
-  const {formatDay, formatNumber, formatRoundedMoney} = useFormatter();
+  const today = useAppSelector(selectToday);
+  const {formatDayWithYear, formatNumber, formatRoundedMoney} = useFormatter();
   const header = [
     t('columns.date'),
     t('intro.sampleBought'),
@@ -55,10 +55,7 @@ export function SampleSheet(): ReactElement {
         <Fragment key={index}>
           <Divider color="heroOverlay" />
           <SampleRow
-            cells={[
-              formatDay(FIRST_DAY + 7 * index, FIRST_DAY, 'dayMonth'),
-              ...cells,
-            ]}
+            cells={[formatDayWithYear(today - rows.length + index), ...cells]}
             variant="label"
             color="onHero"
           />
@@ -76,5 +73,6 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.hero,
   },
   row: {flexDirection: 'row', paddingVertical: SPACING.gap},
+  dateCell: {flex: 1.75},
   cell: {flex: 1},
 });

@@ -8,8 +8,3 @@ export function foldText(text: string): string {
     .replace(/[^a-z0-9€$£]+/g, ' ')
     .trim();
 }
-
-/** Sheets fill empty cells with a dash, and accounting formats add the currency sign. */
-export function isBlank(cell: string): boolean {
-  return cell === '' || /^[€$£]?\s*[-–—]\s*[€$£]?$/.test(cell);
-}

@@ -5,27 +5,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatCount, formatShortList} from '../mappers';
 
-export function PlanNotices({plan}: {plan: ImportPlan}): ReactElement {
+/** The rows that are left out without being errors. */
+export function SkippedRows({plan}: {plan: ImportPlan}): ReactElement {
   const {t} = useTranslation('import');
   const formatter = useFormatter();
-  const {entries, stock, duplicateCount, unpricedPurchaseCount, skippedLines} =
-    plan;
-  const hasEntries = entries.length > 0;
+  const {entries, duplicateCount, skippedLines} = plan;
   return (
     <>
-      {hasEntries && stock.bags < 0 && (
-        <Notice tone="warning" message={t('preview.negativeStock')} />
-      )}
-      {unpricedPurchaseCount > 0 && (
-        <Notice
-          tone="warning"
-          message={t(
-            'preview.unpriced',
-            formatCount(unpricedPurchaseCount, formatter),
-          )}
-        />
-      )}
-      {hasEntries && duplicateCount > 0 && (
+      {entries.length > 0 && duplicateCount > 0 && (
         <Notice
           icon="check-all"
           message={t(
