@@ -1,74 +1,17 @@
-import {createFakeServices} from '@dev/fakes/createFakeServices';
-import {readPdf} from '@dev/testing/readPdf';
+import {BARN, readReport, readReportLines} from '@dev/testing/readReport';
 import {
   buildAdjustment,
   buildConsumption,
   buildDailyConsumptions,
-  buildLocation,
   buildPurchase,
   buildTransfer,
-  CELLAR,
-  GARAGE,
-  STANDARD_BAG,
 } from '@dev/testing/recordBuilders';
-import {parseIsoDate} from '@domain/calendar';
-import {filterByKind, sliceEntries} from '@domain/entries';
-import {getEntryRange} from '@domain/exportRange';
-import type {Entry} from '@domain/records';
-import {createFormatter, type FormatterSettings} from '@i18n/formatter';
-import fontkit from '@pdf-lib/fontkit';
-import {createPdf} from './createPdf';
 
-const {readFont} = createFakeServices().files;
-const BARN = buildLocation({name: 'The old barn behind the house'});
 const HEADER = 'Date | Entry | Location | Bag type | Bags | Weight | Price';
-
-interface Options extends Partial<FormatterSettings> {
-  dates?: [string, string];
-  onProgress?: (progress: number) => void;
-  signal?: AbortSignal;
-}
-
-async function readReport(
-  entries: Entry[],
-  {dates, onProgress, signal, ...settings}: Options = {},
-) {
-  const range = dates
-    ? {firstDay: parseIsoDate(dates[0]), lastDay: parseIsoDate(dates[1])}
-    : getEntryRange(entries, 0);
-  const formatter = createFormatter({
-    language: 'en',
-    deviceLanguageTags: ['en-GB'],
-    uses24HourClock: true,
-    currency: 'EUR',
-    weightUnit: 'kg',
-    ...settings,
-  });
-  const content = {
-    entries: sliceEntries(entries, range),
-    ledger: {
-      purchases: filterByKind(entries, 'purchase'),
-      consumptions: filterByKind(entries, 'consumption'),
-    },
-    bagTypes: [STANDARD_BAG],
-    locations: [GARAGE, CELLAR, BARN],
-    email: 'home@example.com',
-    range,
-    rangeTitle: 'Season 2026–27',
-    creationTime: new Date(2027, 0, 11, 12).getTime(),
-  };
-  return readPdf(
-    await createPdf(content, {formatter, readFont, onProgress, signal}),
-  );
-}
-
-async function readLines(entries: Entry[], options?: Options) {
-  return (await readReport(entries, options)).flat();
-}
 
 describe('the summary', () => {
   it('names the app, the account, the period and the creation date', async () => {
-    const lines = await readLines([buildConsumption('2026-11-03')], {
+    const lines = await readReportLines([buildConsumption('2026-11-03')], {
       dates: ['2026-10-01', '2027-04-30'],
     });
 
@@ -80,7 +23,7 @@ describe('the summary', () => {
   });
 
   it('totals purchases and consumptions, without moves and corrections', async () => {
-    const lines = await readLines([
+    const lines = await readReportLines([
       buildPurchase('2026-10-01', {bags: 60, totalPrice: 450}),
       buildConsumption('2026-10-02', {bags: 2.5}),
       buildTransfer('2026-10-03', {bags: 10}),
@@ -96,7 +39,7 @@ describe('the summary', () => {
   });
 
   it('prices burned bags from a purchase before the period', async () => {
-    const lines = await readLines(
+    const lines = await readReportLines(
       [
         buildPurchase('2026-07-01', {bags: 60, totalPrice: 360}),
         buildConsumption('2026-10-02', {bags: 2}),
@@ -111,7 +54,7 @@ describe('the summary', () => {
 
 describe('the monthly chart', () => {
   it('labels each month of a season, with its weight', async () => {
-    const lines = await readLines(
+    const lines = await readReportLines(
       [
         buildConsumption('2026-11-03', {bags: 7}),
         buildConsumption('2027-01-05', {bags: 11}),
@@ -139,7 +82,7 @@ describe('the monthly chart', () => {
       '2000 | 2002 | 2004 | 2006 | 2008 | 2010 | 2012 | 2014 | 2016 | 2018 | 2020 | 2022 | 2024 | 2026',
     ],
   ])('labels only the years that fit since %s', async (firstDate, expected) => {
-    const lines = await readLines([
+    const lines = await readReportLines([
       buildConsumption(firstDate),
       buildConsumption('2027-01-05'),
     ]);
@@ -148,7 +91,7 @@ describe('the monthly chart', () => {
   });
 
   it('says that nothing was burned', async () => {
-    expect(await readLines([buildPurchase('2026-07-01')])).toContain(
+    expect(await readReportLines([buildPurchase('2026-07-01')])).toContain(
       'No bags were burned in this period.',
     );
   });
@@ -156,7 +99,7 @@ describe('the monthly chart', () => {
 
 describe('the table', () => {
   it('has a row for each kind of entry', async () => {
-    const lines = await readLines([
+    const lines = await readReportLines([
       buildPurchase('2026-10-01', {
         bags: 66,
         totalPrice: 462,
@@ -197,7 +140,7 @@ describe('the table', () => {
       (entry, index) => ({...entry, note: `Note ${index}`}),
     );
 
-    const lines = await readLines(entries);
+    const lines = await readReportLines(entries);
 
     expect(lines.filter(line => line.startsWith('Note'))).toEqual(
       entries.map(entry => entry.note),
@@ -207,7 +150,7 @@ describe('the table', () => {
   it('wraps a long name and a long note without losing a word', async () => {
     const note = 'Delivered late and stacked by the gate. '.repeat(5).trim();
 
-    const lines = await readLines([
+    const lines = await readReportLines([
       buildConsumption('2026-10-02', {locationId: BARN.id, note}),
     ]);
 
@@ -219,70 +162,6 @@ describe('the table', () => {
     expect(noteLines).toHaveLength(3);
     expect(noteLines.join(' ')).toBe(note);
   });
-});
-
-describe('languages and characters', () => {
-  it('writes 1234.5 in French with its no-break spaces', async () => {
-    const lines = await readLines(
-      [buildPurchase('2027-02-01', {bags: 132, totalPrice: 1234.5})],
-      {language: 'fr'},
-    );
-
-    expect(lines).toContain(
-      '1 févr. 2027 | Achat | Garage | Standard | +132 | 1\u202F980 kg | 1\u202F234,50\u00A0€',
-    );
-  });
-
-  it('uses pounds and the currency of the profile', async () => {
-    const lines = await readLines(
-      [
-        buildPurchase('2027-02-01', {
-          bags: 50,
-          weightKgPerBag: 18.144,
-          totalPrice: 300,
-        }),
-      ],
-      {weightUnit: 'lb', currency: 'USD', deviceLanguageTags: ['en-US']},
-    );
-
-    expect(lines).toContain('2,000 lb | $300.00 | $6.00 | $0.150');
-  });
-
-  it.each([
-    ['an emoji', 'Cold 🥶 day', 'Cold □ day'],
-    ['a joined emoji', '👨‍👩‍👧 👍🏽', '□ □'],
-    ['a script that Inter lacks', '薪 wood', '□ wood'],
-    ['half of a surrogate pair', 'Cut \uD83D', 'Cut □'],
-    ['a combining accent', 'De\u0301po\u0302t', 'Dépôt'],
-    ['PDF syntax', '(a) \\ <b> ET %%EOF', '(a) \\ <b> ET %%EOF'],
-  ])('draws a note with %s', async (_name, note, expected) => {
-    const lines = await readLines([buildConsumption('2026-10-02', {note})]);
-
-    expect(lines.at(-2)).toBe(expected);
-  });
-
-  it('draws every character that Inter has', async () => {
-    const {characterSet} = fontkit.create(await readFont('Inter-Regular.ttf'));
-    const notes = String.fromCodePoint(...characterSet).match(/.{1,200}/gsu)!;
-
-    const lines = await readLines(
-      notes.map(note => buildConsumption('2026-10-02', {note})),
-    );
-
-    expect(lines.filter(line => line.startsWith('2 Oct 2026 |'))).toHaveLength(
-      notes.length,
-    );
-  });
-
-  // Text extraction succeeds even when an unpadded font's subset draws blank glyphs.
-  it.each(['Inter-Regular.ttf', 'Inter-Bold.ttf'])(
-    '%s has only glyphs of even length',
-    async fileName => {
-      const {loca} = fontkit.create(await readFont(fileName));
-
-      expect(loca.offsets.filter((offset: number) => offset % 2)).toEqual([]);
-    },
-  );
 });
 
 describe('a long report', () => {

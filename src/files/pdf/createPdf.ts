@@ -16,7 +16,7 @@ import {
   type TextStyle,
 } from './layout';
 import {drawMonthlyChart} from './monthlyChart';
-import {APP_NAME, drawFooter, drawMasthead} from './pageFrame';
+import {APP_NAME, drawFooter, drawPageHeader} from './pageFrame';
 import type {ReportContent, ReportContext} from './report';
 import {ReportFont} from './ReportFont';
 import {drawTotalsCard} from './totalsCard';
@@ -55,7 +55,7 @@ function setMetadata(
 /** Draws everything above the table of the first page, and returns the table's top. */
 function drawSummary(context: ReportContext): number {
   const {canvas, content, formatter, t} = context;
-  let y = drawMasthead(context);
+  let y = drawPageHeader(context);
   y = drawTotalsCard(context, y + SECTION_GAP);
   y = drawMonthlyChart(context, y + SECTION_GAP);
   y += SECTION_GAP + TEXT_STYLES.section.size;

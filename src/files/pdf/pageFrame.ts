@@ -12,7 +12,7 @@ const ACCOUNT_WIDTH = 220;
 const FOOTER_BASELINE = PAGE_HEIGHT - 32;
 
 /** Draws the top of the first page, and returns its bottom. */
-export function drawMasthead(context: ReportContext): number {
+export function drawPageHeader(context: ReportContext): number {
   const {canvas, content, formatter, t} = context;
   for (const {path, color} of LOGO_SHAPES) {
     const scale = LOGO_WIDTH / LOGO_SIZE;

@@ -1,8 +1,12 @@
-import {createFakeServices} from '@dev/fakes/createFakeServices';
+import {
+  createFakeServices,
+  type FakeServices,
+} from '@dev/fakes/createFakeServices';
 import {FakeConnectivity} from '@dev/fakes/FakeConnectivity';
 import {createFetchAdapter} from '@dev/fakes/fakeHttpAdapters';
 import {FakeTokenStore} from '@dev/fakes/FakeTokenStore';
 import {FakeServer} from '@dev/fakeServer/FakeServer';
+import {pickDate, pressButton, selectRadio} from '@dev/testing/entryActions';
 import {readPdf} from '@dev/testing/readPdf';
 import {
   buildConsumption,
@@ -10,6 +14,7 @@ import {
   USER_ID,
 } from '@dev/testing/recordBuilders';
 import {launchApp, renderApp} from '@dev/testing/renderApp';
+import {openSettings} from '@dev/testing/settingsSteps';
 import {
   act,
   fireEvent,
@@ -17,8 +22,6 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-
-type Services = Awaited<ReturnType<typeof renderApp>>;
 
 const TIMEOUT = {timeout: 20_000};
 const RECORDS = [
@@ -28,35 +31,24 @@ const RECORDS = [
   buildConsumption('2027-01-10', {syncState: 'pending', note: 'Pending'}),
 ];
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', {name}));
-}
-
-function selectOption(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('radio', {name}));
-}
-
-function pickDate(label: RegExp, date: Date) {
-  pressButton(label);
-  fireEvent(screen.getByTestId('date-picker'), 'confirm', date);
-}
-
 function getSummary() {
   return within(screen.getByTestId('export-summary'));
 }
 
 async function openExport(options: Parameters<typeof renderApp>[0] = {}) {
   const services = await renderApp({records: RECORDS, ...options});
-  fireEvent.press(screen.getByRole('tab', {name: 'Settings'}));
-  pressButton(/^Export/);
+  await openSettings(/^Export/);
   await screen.findByTestId('export-summary');
   return services;
 }
 
 /** Presses the button, and resolves to the file that the share sheet receives. */
-async function exportFile({shareSheet, files}: Services, buttonName: string) {
+async function exportFile(
+  {shareSheet, files}: FakeServices,
+  buttonName: string,
+) {
   const fileCount = shareSheet.sharedFiles.length + 1;
-  pressButton(buttonName);
+  await pressButton(buttonName);
   await waitFor(
     () => expect(shareSheet.sharedFiles).toHaveLength(fileCount),
     TIMEOUT,
@@ -94,9 +86,9 @@ describe('the range', () => {
 
   it('includes both ends of a custom range', async () => {
     const services = await openExport();
-    selectOption('Custom');
-    pickDate(/^From/, new Date(2026, 6, 15, 23, 30));
-    pickDate(/^To/, new Date(2026, 10, 3, 0, 0));
+    await selectRadio('Custom');
+    await pickDate(/^From/, new Date(2026, 6, 15, 23, 30));
+    await pickDate(/^To/, new Date(2026, 10, 3, 0, 0));
 
     const {content} = await exportFile(services, 'Export CSV');
 
@@ -105,9 +97,9 @@ describe('the range', () => {
 
   it('refuses an end before the start', async () => {
     await openExport();
-    selectOption('Custom');
+    await selectRadio('Custom');
 
-    pickDate(/^To/, new Date(2026, 0, 1));
+    await pickDate(/^To/, new Date(2026, 0, 1));
 
     expect(
       screen.getByText('The end date is before the start date.'),
@@ -115,14 +107,21 @@ describe('the range', () => {
     expect(screen.getByRole('button', {name: 'Export CSV'})).toBeDisabled();
   });
 
-  it('leads from an empty range to all dates', async () => {
+  it('refuses an empty range', async () => {
     await openExport();
-    selectOption('Custom');
-    pickDate(/^To/, new Date(2026, 9, 20));
+    await selectRadio('Custom');
+    await pickDate(/^To/, new Date(2026, 9, 20));
+
     expect(screen.getByText('No entries on these dates.')).toBeVisible();
     expect(screen.getByRole('button', {name: 'Export CSV'})).toBeDisabled();
+  });
 
-    pressButton('Select all');
+  it('leads from an empty range to all dates', async () => {
+    await openExport();
+    await selectRadio('Custom');
+    await pickDate(/^To/, new Date(2026, 9, 20));
+
+    await pressButton('Select all');
 
     expect(getSummary().getByText(/^4\sentries$/)).toBeVisible();
     expect(screen.getByRole('button', {name: 'Export CSV'})).toBeEnabled();
@@ -152,7 +151,7 @@ describe('offline', () => {
 
   it('shares a PDF file with the pending entries', async () => {
     const services = await openOffline();
-    selectOption(/PDF/);
+    await selectRadio(/PDF/);
 
     const file = await exportFile(services, 'Export PDF');
 
@@ -165,7 +164,7 @@ describe('offline', () => {
   it('says that the JSON file needs a connection', async () => {
     await openOffline();
 
-    selectOption(/JSON/);
+    await selectRadio(/JSON/);
 
     expect(screen.getByText(/^This file needs a connection/)).toBeVisible();
   });
@@ -186,7 +185,7 @@ describe('the JSON file', () => {
       settings: {syncPosition: null},
       services: {tokenStore, httpAdapter: createFetchAdapter(server.fetch)},
     });
-    selectOption(/JSON/);
+    await selectRadio(/JSON/);
 
     const file = await exportFile(services, 'Export JSON');
 
@@ -196,9 +195,9 @@ describe('the JSON file', () => {
 
   it('reports an unreachable server', async () => {
     await openExport();
-    selectOption(/JSON/);
+    await selectRadio(/JSON/);
 
-    pressButton('Export JSON');
+    await pressButton('Export JSON');
 
     expect(await screen.findByText(/^Couldn’t get your data/)).toBeVisible();
   });
@@ -211,7 +210,7 @@ describe('the JSON file', () => {
       ],
     });
 
-    selectOption(/JSON/);
+    await selectRadio(/JSON/);
 
     expect(screen.getByText(/^1 change .* won’t include it/)).toBeVisible();
   });
@@ -219,7 +218,7 @@ describe('the JSON file', () => {
 
 describe('a running export', () => {
   /** Returns a function that lets the export continue, and waits until it has ended. */
-  async function startBlockedExport(services: Services) {
+  async function startBlockedExport(services: FakeServices) {
     const {writeTemporaryFile} = services.files;
     const writes: (() => Promise<void>)[] = [];
     services.files.writeTemporaryFile = (...parameters) =>
@@ -228,30 +227,35 @@ describe('a running export', () => {
           resolve(await writeTemporaryFile(...parameters)),
         ),
       );
-    selectOption(/PDF/);
-    pressButton('Export PDF');
+    await selectRadio(/PDF/);
+    await pressButton('Export PDF');
     await waitFor(() => expect(writes).toHaveLength(1), TIMEOUT);
     return () => act(writes[0]!);
   }
 
-  it('shows its progress and ignores a second press', async () => {
+  it('shows its progress', async () => {
     await startBlockedExport(await openExport());
 
     expect(
       screen.getByRole('progressbar', {name: 'Export progress'}),
     ).toHaveAccessibilityValue({now: 100});
+  });
+
+  it('disables its button', async () => {
+    await startBlockedExport(await openExport());
+
     expect(screen.getByRole('button', {name: /^Preparing/})).toBeDisabled();
   });
 
   it.each([
     ['Cancel', () => pressButton('Cancel')],
-    ['another range', () => selectOption('All')],
+    ['another range', () => selectRadio('All')],
     ['Back', () => pressButton('Back')],
   ])('shares nothing after %s', async (_name, interruptExport) => {
     const services = await openExport();
     const finishExport = await startBlockedExport(services);
 
-    interruptExport();
+    await interruptExport();
     await finishExport();
 
     expect(services.shareSheet.sharedFiles).toEqual([]);
@@ -263,7 +267,7 @@ describe('failures', () => {
   it('reports a failed write, and retries', async () => {
     const services = await openExport();
     services.files.writeError = new Error('Disk full');
-    pressButton('Export CSV');
+    await pressButton('Export CSV');
     await screen.findByText(/^Couldn’t create the file/);
     services.files.writeError = null;
 
@@ -276,7 +280,7 @@ describe('failures', () => {
     const {shareSheet} = await openExport();
     shareSheet.error = new Error('No activity');
 
-    pressButton('Export CSV');
+    await pressButton('Export CSV');
 
     expect(await screen.findByText('Couldn’t share the file.')).toBeVisible();
   });
@@ -296,7 +300,7 @@ describe('temporary files', () => {
   it('keeps only the latest export', async () => {
     const services = await openExport();
     await exportFile(services, 'Export CSV');
-    selectOption('All');
+    await selectRadio('All');
 
     const {path} = await exportFile(services, 'Export CSV');
 
@@ -306,9 +310,9 @@ describe('temporary files', () => {
   it('removes the export at sign-out', async () => {
     const services = await openExport({records: RECORDS.slice(0, 3)});
     await exportFile(services, 'Export CSV');
-    pressButton('Back');
+    await pressButton('Back');
 
-    pressButton('Sign out');
+    await pressButton('Sign out');
     fireEvent.press(screen.getAllByRole('button', {name: 'Sign out'}).at(-1)!);
 
     await screen.findByRole('button', {name: 'Sign in'});

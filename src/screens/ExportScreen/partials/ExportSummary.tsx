@@ -17,17 +17,20 @@ export function ExportSummary({exportRange}: ExportSummaryProps): ReactElement {
   const formatter = useFormatter();
   const allEntries = useAppSelector(selectEntries);
   const count = (exportRange?.entries ?? allEntries).length;
+
+  function formatCaption({range, isReversed}: ExportRange): string | undefined {
+    return isReversed || allEntries.length === 0
+      ? undefined
+      : formatRange(range, formatter);
+  }
+
   return (
     <HeroCard
       testID="export-summary"
       overline={exportRange?.title ?? t('account.title')}
       value={formatter.formatNumber(count)}
       unit={t('entryUnit', {count})}
-      caption={
-        exportRange
-          ? formatRange(exportRange.range, formatter)
-          : t('account.caption')
-      }
+      caption={exportRange ? formatCaption(exportRange) : t('account.caption')}
     />
   );
 }
