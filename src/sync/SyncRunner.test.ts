@@ -52,6 +52,21 @@ test('a reconnect starts a sync without waiting for the backoff', async () => {
   expect(phone.findRecord(id).syncState).toBe('synced');
 });
 
+test('a reconnect resets the backoff', async () => {
+  const {server, phone} = await setUpSync();
+  server.isOffline = true;
+  phone.connectivity.setOnline(false);
+  const [{id}] = phone.save(buildConsumption('2027-01-10'));
+  await advanceTime(600_000);
+  phone.connectivity.setOnline(true);
+  await flushPromises();
+
+  server.isOffline = false;
+  await advanceTime(2000);
+
+  expect(phone.findRecord(id).syncState).toBe('synced');
+});
+
 test('a stored entry is pushed at the launch after a kill', async () => {
   const {server, phone} = await setUpSync();
   const [{id}] = phone.save(buildConsumption('2027-01-10'));

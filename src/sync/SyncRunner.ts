@@ -56,6 +56,7 @@ export class SyncRunner implements SyncControl {
     this.unsubscribe = services.connectivity.subscribe(isOnline => {
       dispatch(connectivityChanged(isOnline));
       if (isOnline || isLaunch) {
+        this.backoffMilliseconds = FIRST_BACKOFF_MILLISECONDS;
         dispatch(requeueFailedRecords(isRetriedAutomatically));
         void this.syncNow();
       }
