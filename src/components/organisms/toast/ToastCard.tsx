@@ -1,9 +1,20 @@
-import {RADII, SHADOWS, SIZES, SPACING} from '@theme/metrics';
+import {
+  MOTION_DURATION_MS,
+  RADII,
+  SHADOWS,
+  SIZES,
+  SPACING,
+} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import {Text} from '../../atoms/Text';
 import {Touchable} from '../../atoms/Touchable';
 import {useAnnouncement} from '../../atoms/useAnnouncement';
@@ -25,12 +36,18 @@ export function ToastCard({
   const clearance = useToastClearance();
   const keyboardHeight = useKeyboardState(({height}) => height);
   const marginBottom = keyboardHeight + clearance.bottom + SPACING.gap;
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
+  useEffect(() => {
+    opacity.set(withTiming(1, {duration: MOTION_DURATION_MS}));
+  }, [opacity]);
   useAnnouncement(message);
   return (
     <View style={[styles.column, {marginBottom}]}>
-      <View
+      <Animated.View
         style={[
           styles.card,
+          fadeStyle,
           {backgroundColor: colors.toast, marginRight: clearance.right},
         ]}>
         <Text
@@ -56,7 +73,7 @@ export function ToastCard({
             <CountdownBar durationMs={UNDO_TIMEOUT_MS} />
           </>
         )}
-      </View>
+      </Animated.View>
     </View>
   );
 }

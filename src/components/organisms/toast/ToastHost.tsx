@@ -1,6 +1,4 @@
-import {MOTION_DURATION_MS} from '@theme/metrics';
 import type {ReactElement} from 'react';
-import {useReducedMotion} from 'react-native-reanimated';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
@@ -16,9 +14,11 @@ const CONFIG: ToastConfig = {
     ) : null,
 };
 
+/** The library's slide crosses the tab bar, where the toast would take a tap. `ToastCard` fades in instead. */
+const NO_SLIDE = {type: 'timing', duration: 0} as const;
+
 /** Render it once, after the navigator. */
 export function ToastHost(): ReactElement {
-  const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
   return (
     <Toast
       config={CONFIG}
@@ -27,7 +27,7 @@ export function ToastHost(): ReactElement {
       bottomOffset={0}
       // The library avoids the keyboard on iOS only; ToastCard does on both platforms.
       avoidKeyboard={false}
-      animationConfig={{type: 'timing', duration}}
+      animationConfig={NO_SLIDE}
     />
   );
 }
