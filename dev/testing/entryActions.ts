@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {Entry} from '@domain/records';
 import type {Services} from '@services/services';
 import {loadHousehold} from './loadHousehold';
+import {waitForTabTransition} from './waitForTabTransition';
 
 /** Also waits for the validation, storage and navigation that the press starts. */
 async function pressByRole(role: string, name: string | RegExp): Promise<void> {
@@ -34,8 +35,9 @@ export async function pickDate(rowName: RegExp, date: Date): Promise<void> {
   );
 }
 
-export function openHistory(): Promise<void> {
-  return pressByRole('tab', 'History');
+export async function openHistory(): Promise<void> {
+  await pressByRole('tab', 'History');
+  await waitForTabTransition();
 }
 
 /** `name` is an item of the floating button's menu. */

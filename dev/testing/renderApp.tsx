@@ -8,6 +8,7 @@ import {FakeClock} from '../fakes/FakeClock';
 import {completeHousehold} from './completeHousehold';
 import {USER_ID} from './recordBuilders';
 import {seedPhone} from './seedPhone';
+import {waitForTabTransition} from './waitForTabTransition';
 
 interface RenderAppOptions {
   /** Completed by `completeHousehold`. */
@@ -23,6 +24,7 @@ export async function launchApp(services: FakeServices): Promise<void> {
   services.splashScreen.isVisible = true;
   render(<App services={services} />);
   await waitFor(() => expect(services.splashScreen.isVisible).toBe(false));
+  await waitForTabTransition();
 }
 
 /** Launches the app as a signed-in user. Query it through Testing Library's `screen`. */
