@@ -7,12 +7,14 @@ import {
 } from '@dev/testing/entryActions';
 import {
   buildAdjustment,
+  buildBagType,
   buildConsumption,
   buildDailyConsumptions,
   buildPurchase,
   buildTransfer,
   CELLAR,
   GARAGE,
+  STANDARD_BAG,
 } from '@dev/testing/recordBuilders';
 import {launchApp, renderApp} from '@dev/testing/renderApp';
 import {act, fireEvent, screen} from '@testing-library/react-native';
@@ -73,6 +75,16 @@ it('shows notes', async () => {
   await renderHistory();
 
   expect(screen.getByText('Damp')).toBeOnTheScreen();
+});
+
+it('names the bag type if there are several', async () => {
+  await renderHistory([
+    STANDARD_BAG,
+    buildBagType({name: 'Oak'}),
+    buildConsumption('2027-01-11'),
+  ]);
+
+  expect(screen.getByText('Standard')).toBeOnTheScreen();
 });
 
 it('renders only the first rows of a long history', async () => {

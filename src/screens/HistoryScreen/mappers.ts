@@ -1,19 +1,22 @@
 import type {Day} from '@domain/calendar';
 import {listLocationIds} from '@domain/entries';
-import type {Entry, Location} from '@domain/records';
+import type {BagType, Entry, Location} from '@domain/records';
 import {getEntryGrams, toCents} from '@domain/units';
 import type {Formatter} from '@i18n/formatter';
 import {i18n} from '@i18n/i18n';
 import {MISSING_VALUE} from '@i18n/numberFormatter';
 
-export interface EntryRowContext {
+interface EntryRowContext {
   formatter: Formatter;
   today: Day;
   locationsById: ReadonlyMap<string, Location>;
+  bagTypesById: ReadonlyMap<string, BagType>;
 }
 
 export interface EntryRowText {
   title: string;
+  /** Undefined unless the household has several bag types. */
+  bagTypeName: string | undefined;
   subtitle: string;
   quantity: string;
   /** A purchase's price, or any other entry's weight. */
@@ -24,7 +27,7 @@ export interface EntryRowText {
 
 export function mapEntryToRowText(
   entry: Entry,
-  {formatter, today, locationsById}: EntryRowContext,
+  {formatter, today, locationsById, bagTypesById}: EntryRowContext,
 ): EntryRowText {
   const t = i18n.getFixedT(formatter.language, [
     'history',
@@ -36,6 +39,8 @@ export function mapEntryToRowText(
     id => locationsById.get(id)?.name ?? MISSING_VALUE,
   );
   const [location, destination] = locationNames;
+  const bagTypeName =
+    bagTypesById.size > 1 ? bagTypesById.get(entry.bagTypeId)?.name : undefined;
   const purchase = entry.kind === 'purchase' ? entry : null;
   const totalCents = purchase && toCents(purchase.totalPrice);
   const price = formatter.formatMoney(totalCents);
@@ -61,6 +66,7 @@ export function mapEntryToRowText(
     }),
     purchase?.supplier &&
       t('sentences.supplier', {supplier: purchase.supplier}),
+    bagTypeName,
     date,
     time,
     entry.note && t('sentences.note', {note: entry.note}),
@@ -68,6 +74,7 @@ export function mapEntryToRowText(
   ];
   return {
     title: purchase?.supplier ?? t(`titles.${entry.kind}`),
+    bagTypeName,
     subtitle: `${locationNames.join(' → ')} · ${time ?? pricePerBag}`,
     quantity,
     detail: purchase

@@ -3,7 +3,11 @@ import type {Entry} from '@domain/records';
 import {useFormatter} from '@i18n/FormatterContext';
 import {useNavigation} from '@react-navigation/native';
 import {useAppSelector} from '@store/hooks';
-import {selectLocationsById, selectToday} from '@store/householdSelectors';
+import {
+  selectBagTypesById,
+  selectLocationsById,
+  selectToday,
+} from '@store/householdSelectors';
 import {RADII, SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 import {memo, useRef, type ReactElement} from 'react';
@@ -42,6 +46,7 @@ export const EntryRow = memo(function EntryRow({
     formatter: useFormatter(),
     today: useAppSelector(selectToday),
     locationsById: useAppSelector(selectLocationsById),
+    bagTypesById: useAppSelector(selectBagTypesById),
   });
   const surface = {backgroundColor: colors.surface};
   const hasSwiped = useRef(false);

@@ -26,12 +26,24 @@ export function EntrySummary({entry, text}: EntrySummaryProps): ReactElement {
       <View style={styles.content}>
         <View style={styles.columns}>
           <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
-            <Text variant="row">{text.title}</Text>
+            <View style={styles.titleRow}>
+              <Text variant="row" style={styles.shrinkable}>
+                {text.title}
+              </Text>
+              {text.bagTypeName && (
+                <Text
+                  variant="caption"
+                  color="secondaryText"
+                  style={styles.shrinkable}>
+                  {text.bagTypeName}
+                </Text>
+              )}
+            </View>
             <View style={styles.subtitleRow}>
               <Text
                 variant="caption"
                 color="secondaryText"
-                style={styles.subtitle}>
+                style={styles.shrinkable}>
                 {text.subtitle}
               </Text>
               {entry.syncState === 'pending' && (
@@ -82,7 +94,13 @@ const styles = StyleSheet.create({
     columnGap: SPACING.small,
   },
   texts: {flexGrow: 1, flexShrink: 1},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.small,
+  },
   subtitleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny},
-  subtitle: {flexShrink: 1},
+  shrinkable: {flexShrink: 1},
   figures: {maxWidth: '100%'},
 });
