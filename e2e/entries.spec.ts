@@ -11,6 +11,7 @@ import {TODAY} from './support/dates';
 import {
   addConsumption,
   addPurchase,
+  expectStock,
   getHistoryEntries,
   openNewEntry,
   openTab,
@@ -21,12 +22,6 @@ import {test} from './support/fixtures';
 import {goOffline, goOnline} from './support/phone';
 
 const PURCHASE_BLUE = 'rgb(31, 95, 214)';
-
-async function expectStock(page, bags: number) {
-  await expect(
-    page.getByTestId('stock-total').getByText(`${bags} bags`, {exact: true}),
-  ).toBeVisible();
-}
 
 async function expectLocationStock(page, name: string, bags: number) {
   await expect(
@@ -183,6 +178,17 @@ test("a count starts from the other phone's entries", async ({
   await openNewEntry(page, 'Count stock');
 
   await expect(page.getByText('Your records say 28')).toBeVisible();
+});
+
+test('a count drops its sync warning on reconnecting', async ({openApp}) => {
+  const page = await openApp([buildPurchase(TODAY - 1)]);
+  await goOffline(page);
+  await openNewEntry(page, 'Count stock');
+  await page.getByText('Could not sync').waitFor();
+
+  await goOnline(page);
+
+  await expect(page.getByText('Could not sync')).toHaveCount(0);
 });
 
 test('saving restores an entry that another phone deleted meanwhile', async ({

@@ -1,3 +1,4 @@
+import type {Locator} from '@playwright/test';
 import {buildDemoHousehold} from '@dev/demo/household';
 import {
   buildAdjustment,
@@ -42,8 +43,14 @@ async function openLatestEntry({page, t}: SceneContext): Promise<void> {
   await page.getByRole('button', {name: t('actions.back')}).waitFor();
 }
 
+/** A field that keeps the focus would show its text selected. */
+async function fillAndBlur(field: Locator, text: string): Promise<void> {
+  await field.fill(text);
+  await field.blur();
+}
+
 function typeBags({page}: SceneContext, text: string): Promise<void> {
-  return page.getByRole('textbox').first().fill(text);
+  return fillAndBlur(page.getByRole('textbox').first(), text);
 }
 
 export const scenes: Scene[] = [
@@ -54,9 +61,24 @@ export const scenes: Scene[] = [
       const {page, t} = context;
       await openForm(context, 'purchase');
       await typeBags(context, '66');
+      await fillAndBlur(
+        page.getByRole('textbox', {name: t('entries:price.total')}),
+        '462',
+      );
+    },
+  },
+  {
+    name: 'purchase-location-picker',
+    records: DEMO_RECORDS,
+    async runSteps(context) {
+      const {page, t} = context;
+      await openForm(context, 'purchase');
       await page
-        .getByRole('textbox', {name: t('entries:price.total')})
-        .fill('462');
+        .getByRole('button', {name: `${t('entries:fields.location')},`})
+        .click();
+      await page
+        .getByRole('button', {name: t('settings:location.add')})
+        .waitFor();
     },
   },
   {

@@ -1,4 +1,4 @@
-import type {Locator, Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import {pressButton} from './accountSteps';
 import {dragLeft} from './gestures';
 
@@ -22,11 +22,6 @@ export async function openNewEntry(page: Page, name: string): Promise<void> {
   await page.getByRole('dialog').getByRole('button', {name}).click();
 }
 
-/** Hovering waits until the toast is at rest. It slides in across the tab bar, where it can take a click. */
-function waitForToast(page: Page, message: string): Promise<void> {
-  return page.getByText(message).hover();
-}
-
 export async function addPurchase(
   page: Page,
   bags: string,
@@ -36,7 +31,7 @@ export async function addPurchase(
   await typeText(page, 'Number of bags', bags);
   await typeText(page, 'Total price', totalPrice);
   await pressButton(page, 'Save purchase');
-  await waitForToast(page, 'Purchase saved');
+  await page.getByText('Purchase saved').waitFor();
 }
 
 export async function addConsumption(
@@ -48,7 +43,7 @@ export async function addConsumption(
   await typeText(page, 'Bags burned', bags);
   await page.getByRole('radio', {name: locationName}).click();
   await pressButton(page, 'Save consumption');
-  await waitForToast(page, 'Consumption saved');
+  await page.getByText('Consumption saved').waitFor();
 }
 
 export function getHistoryEntries(page: Page): Locator {
@@ -58,4 +53,10 @@ export function getHistoryEntries(page: Page): Locator {
 export async function swipeToDelete(entry: Locator): Promise<void> {
   await dragLeft(entry, SWIPE_DISTANCE);
   await entry.page().mouse.up();
+}
+
+export function expectStock(page: Page, bags: number): Promise<void> {
+  return expect(
+    page.getByTestId('stock-total').getByText(`${bags} bags`, {exact: true}),
+  ).toBeVisible();
 }

@@ -76,6 +76,17 @@ export function getItemStock(item: CatalogItem, stock: Stock): Quantity {
   );
 }
 
+/** An archived item stays in use until each of its holdings is empty. */
+export function isInUse(item: CatalogItem, stock: Stock): boolean {
+  const key = item.kind === 'bagType' ? 'bagTypeId' : 'locationId';
+  return (
+    !item.archived ||
+    stock.holdings.some(
+      holding => holding[key] === item.id && holding.bags !== 0,
+    )
+  );
+}
+
 /** Bags in stock would be burned at `weightKg` although they were bought at another, so 0 bags would not weigh 0 kg. */
 export function conflictsWithStock(
   bagType: BagType,

@@ -1,3 +1,4 @@
+import {isInUse} from './catalog';
 import type {BagType, Location} from './records';
 import {getStockQuantity, type Quantity, type Stock} from './stock';
 
@@ -17,6 +18,7 @@ export function listLocationStocks(
 ): LocationStock[] {
   const hasNegativeHolding = stock.holdings.some(({grams}) => grams < 0);
   return locations
+    .filter(location => isInUse(location, stock))
     .map(location => {
       const locationId = location.id;
       const quantity = getStockQuantity(stock, {locationId});
@@ -36,9 +38,5 @@ export function listLocationStocks(
           .filter(({bags}) => bags !== 0),
         share: hasShare ? quantity.grams / stock.grams : null,
       };
-    })
-    .filter(
-      ({location, bagTypeStocks}) =>
-        !location.archived || bagTypeStocks.length > 0,
-    );
+    });
 }

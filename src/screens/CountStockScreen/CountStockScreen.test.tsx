@@ -103,6 +103,23 @@ it('starts from the records of the selected location', async () => {
   expect(screen.getByLabelText('Bags in Cellar now')).toHaveDisplayValue('0');
 });
 
+it('offers an archived bag type that is still in stock', async () => {
+  const oldBag = buildBagType({name: 'Old', archived: true});
+  await renderApp({
+    records: [
+      STANDARD_BAG,
+      oldBag,
+      ...ENTRIES,
+      buildPurchase('2026-11-01', {bagTypeId: oldBag.id, bags: 4}),
+    ],
+  });
+  await openNewEntry('Count stock');
+  await pressButton(/^Bag type/);
+  await selectRadio(/^Old \(archived\)/);
+
+  expect(screen.getByText('Your records say 4')).toBeOnTheScreen();
+});
+
 it('says that it could not sync', async () => {
   await openCount();
 
@@ -122,12 +139,12 @@ it('takes opening stock for each location and bag type in turn', async () => {
     records: [GARAGE, CELLAR, STANDARD_BAG, premiumBag],
   });
   await pressButton('I already have bags at home');
-  await typeText('Bags in Garage now', '40');
+  await typeText('Bags in Garage (Standard) now', '40');
   await pressButton('Save and count Garage (Premium)');
-  await typeText('Bags in Garage now', '0');
+  await typeText('Bags in Garage (Premium) now', '0');
   await pressButton('Save and count Cellar (Standard)');
   services.clock.advanceTime(1000);
-  await typeText('Bags in Cellar now', '5');
+  await typeText('Bags in Cellar (Standard) now', '5');
   await pressButton('Save count');
 
   expect(await readStoredEntries(services)).toMatchObject([

@@ -1,4 +1,4 @@
-import {useAppDispatch} from '@store/hooks';
+import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {syncNow} from '@sync/syncThunks';
 import {useCallback, useEffect, useState} from 'react';
 
@@ -12,6 +12,10 @@ export function useCountSync(): CountSync {
   const dispatch = useAppDispatch();
   const [status, setStatus] = useState<CountSync['status']>('syncing');
 
+  const hasSucceeded = useAppSelector(
+    state => state.sync.lastOutcome === 'succeeded',
+  );
+
   const runSync = useCallback(async () => {
     setStatus('syncing');
     setStatus((await dispatch(syncNow())) ? 'synced' : 'failed');
@@ -21,5 +25,7 @@ export function useCountSync(): CountSync {
     void runSync();
   }, [runSync]);
 
-  return {status, retry: runSync};
+  // An automatic retry can succeed after this screen's sync has failed.
+  const hasRecovered = status === 'failed' && hasSucceeded;
+  return {status: hasRecovered ? 'synced' : status, retry: runSync};
 }

@@ -31,7 +31,7 @@ async function savePurchase(services, label = 'Save purchase') {
 }
 
 describe('a new purchase', () => {
-  it('is saved with every field, and confirmed', async () => {
+  it('is saved with every field', async () => {
     const services = await openForm([GARAGE, CELLAR]);
     await typeText('Total price', '462');
     await pickDate(/^Date/, new Date(2026, 9, 1));
@@ -51,6 +51,13 @@ describe('a new purchase', () => {
       supplier: 'Valley Timber',
       note: 'One pallet',
     });
+  });
+
+  it('is confirmed with a toast', async () => {
+    await openForm();
+    await typeText('Total price', '462');
+    await pressButton('Save purchase');
+
     expect(screen.getByText('Purchase saved')).toBeOnTheScreen();
   });
 
@@ -161,8 +168,36 @@ describe('a new purchase', () => {
     expect(screen.getByDisplayValue('Valley Timber')).toBeOnTheScreen();
   });
 
+  it('selects a bag type that is added from its picker', async () => {
+    await openForm();
+    await pressButton(/^Bag type/);
+    await pressButton('Add bag type');
+    await typeText('Name', 'Oak');
+    await selectRadio('10 kg');
+    await pressButton('Save');
+
+    expect(
+      screen.getByRole('button', {name: 'Bag type, Oak · 10 kg'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps its location if adding one is cancelled', async () => {
+    await openForm([GARAGE, CELLAR]);
+    await pressButton(/^Location/);
+    await pressButton('Add location');
+    await pressButton('Back');
+
+    expect(
+      screen.getByRole('button', {name: 'Location, Garage'}),
+    ).toBeOnTheScreen();
+  });
+
   it('does not offer an archived location', async () => {
-    await openForm([GARAGE, {...CELLAR, archived: true}]);
+    await openForm([
+      GARAGE,
+      {...CELLAR, archived: true},
+      buildPurchase('2026-10-01', {locationId: CELLAR.id}),
+    ]);
     await pressButton(/^Location/);
 
     expect(screen.getByRole('radio', {name: 'Garage'})).toBeOnTheScreen();

@@ -35,8 +35,8 @@ export function PurchaseFormScreen({
       <PriceCard hasLastPrice={!entry} />
       <ListCard>
         <TimeRow mode="date" />
-        <LocationRow />
-        <BagTypeRow entry={entry} />
+        <LocationRow addsStock />
+        <BagTypeRow entry={entry} addsStock />
         <SupplierRow />
         <NoteRow />
       </ListCard>

@@ -1,11 +1,10 @@
 import {QuantityField} from '@components/organisms/QuantityField';
 import {NUMBER_LIMITS} from '@domain/limits';
 import {useFormatter} from '@i18n/FormatterContext';
-import {useAppSelector} from '@store/hooks';
-import {selectLocationsById} from '@store/householdSelectors';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useHoldingName} from '../../shared/entryForm/useHoldingName';
 import type {CountForm} from '../useCountForm';
 
 interface CountFieldProps {
@@ -19,7 +18,7 @@ export function CountField({
 }: CountFieldProps): ReactElement {
   const {t} = useTranslation('entries');
   const formatter = useFormatter();
-  const location = useAppSelector(selectLocationsById).get(holding.locationId);
+  const getHoldingName = useHoldingName();
   const {field, fieldState} = useController({
     control: form.control,
     name: 'bags',
@@ -27,7 +26,7 @@ export function CountField({
   return (
     <QuantityField
       ref={field.ref}
-      label={t('count.bags', {location: location?.name ?? ''})}
+      label={t('count.bags', {location: getHoldingName(holding)})}
       tone="neutral"
       limits={NUMBER_LIMITS.countedBags}
       value={countText}

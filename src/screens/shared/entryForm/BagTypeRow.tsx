@@ -12,22 +12,29 @@ import {useEffect, useRef, type ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
+import {useAddItemAction} from './useAddItemAction';
 import {useCatalogField} from './useCatalogField';
 
 interface BagTypeRowProps {
   entry?: Entry;
+  addsStock?: boolean;
   /** Selects a bag type in stock whenever the location changes, until the user picks one. */
   followsLocation?: boolean;
 }
 
 export function BagTypeRow({
   entry,
+  addsStock,
   followsLocation,
 }: BagTypeRowProps): ReactElement {
   const {t} = useTranslation('entries');
   const formatter = useFormatter();
   const bagTypes = useAppSelector(selectBagTypes);
-  const {choices, onChange, ...field} = useCatalogField('bagTypeId', bagTypes);
+  const {choices, onChange, ...field} = useCatalogField(
+    'bagTypeId',
+    bagTypes,
+    addsStock,
+  );
   const {subscribe, setValue} = useFormContext<HoldingKey>();
   const store = useStore<RootState>();
   const isPicked = useRef(false);
@@ -49,6 +56,12 @@ export function BagTypeRow({
     [subscribe, setValue, store, followsLocation],
   );
 
+  function pickBagType(bagTypeId: string): void {
+    isPicked.current = true;
+    onChange(bagTypeId);
+  }
+
+  const addAction = useAddItemAction('bagType', pickBagType);
   const options = choices.map(({item, name}) => {
     const grams = toGrams(getBagWeightKg(bagTypes, item.id, entry));
     return {
@@ -62,10 +75,8 @@ export function BagTypeRow({
       icon="layers-triple"
       label={t('fields.bagType')}
       options={options}
-      onChange={bagTypeId => {
-        isPicked.current = true;
-        onChange(bagTypeId);
-      }}
+      action={addAction}
+      onChange={pickBagType}
     />
   );
 }

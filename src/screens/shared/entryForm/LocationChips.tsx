@@ -27,7 +27,11 @@ export function LocationChips({
 }: LocationChipsProps): ReactElement {
   const formatter = useFormatter();
   const stock = useAppSelector(selectStock);
-  const field = useCatalogField(name, useAppSelector(selectLocations));
+  const field = useCatalogField(
+    name,
+    useAppSelector(selectLocations),
+    name === 'toLocationId',
+  );
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="label">

@@ -1,4 +1,7 @@
+import {isInUse} from '@domain/catalog';
 import type {CatalogItem} from '@domain/records';
+import {useAppSelector} from '@store/hooks';
+import {selectStock} from '@store/stockSelectors';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -7,34 +10,40 @@ export type LocationFieldName = 'locationId' | 'toLocationId';
 type CatalogFieldName = LocationFieldName | 'bagTypeId';
 
 interface CatalogField<Item> {
-  /** The active items, and an archived one that the form has or started with. */
   choices: {item: Item; name: string}[];
   value: string;
   onChange: (id: string) => void;
   error: string | undefined;
 }
 
-/** Connects the choice of a location or bag type to the surrounding form. */
+/**
+ * Connects the choice of a location or bag type to the surrounding form. An archived item is
+ * offered if the form has or started with it, or if it holds stock and `addsStock` is false.
+ */
 export function useCatalogField<Item extends CatalogItem>(
   name: CatalogFieldName,
   items: readonly Item[],
+  addsStock = false,
 ): CatalogField<Item> {
   const {t} = useTranslation('entries');
   const {field, fieldState} = useController<Record<CatalogFieldName, string>>({
     name,
   });
   const [initialId] = useState(field.value);
+  const stock = useAppSelector(selectStock);
+
+  function isOffered(item: Item): boolean {
+    const isAvailable = addsStock ? !item.archived : isInUse(item, stock);
+    return isAvailable || item.id === initialId || item.id === field.value;
+  }
+
   return {
-    choices: items
-      .filter(
-        ({id, archived}) => !archived || id === initialId || id === field.value,
-      )
-      .map(item => ({
-        item,
-        name: item.archived
-          ? t('fields.archivedName', {name: item.name})
-          : item.name,
-      })),
+    choices: items.filter(isOffered).map(item => ({
+      item,
+      name: item.archived
+        ? t('fields.archivedName', {name: item.name})
+        : item.name,
+    })),
     value: field.value,
     onChange: field.onChange,
     error: fieldState.error?.message,
