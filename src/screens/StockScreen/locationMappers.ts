@@ -13,7 +13,7 @@ interface LocationTexts {
 
 export function mapLocationTexts(
   {location, bags, grams, share, bagTypeStocks}: LocationStock,
-  t: TFunction<'stock'>,
+  t: TFunction<['stock', 'entries']>,
   formatter: Formatter,
 ): LocationTexts {
   function describeBags(bagCount: number): string {
@@ -22,7 +22,7 @@ export function mapLocationTexts(
   }
 
   function describeItem({name, archived}: CatalogItem): string {
-    return archived ? t('locations.archivedName', {name}) : name;
+    return archived ? t('entries:fields.archivedName', {name}) : name;
   }
 
   const weight =

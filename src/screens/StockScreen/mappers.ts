@@ -111,11 +111,11 @@ export function mapLastBurn(
   if (!last) {
     return t('quickBurn.never');
   }
-  const time = formatter.formatTime(last.time);
   if (last.day < today) {
     const day = formatter.formatRelativeDay(last.day, today);
-    return t('quickBurn.earlier', {day, time});
+    return t('quickBurn.earlier', {day});
   }
+  const time = formatter.formatTime(last.time);
   const bags = sliceEntries(consumptions, {
     firstDay: today,
     lastDay: today,

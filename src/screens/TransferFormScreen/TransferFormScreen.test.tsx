@@ -58,7 +58,7 @@ it('warns when the source holds fewer bags', async () => {
 
 it('has the user add a second location, then moves bags to it', async () => {
   await openForm([GARAGE, buildPurchase('2026-10-01')]);
-  await pressButton('Add a location');
+  await pressButton('Add location');
   await typeText('Name', 'Shed');
   await pressButton(/^Save/);
 

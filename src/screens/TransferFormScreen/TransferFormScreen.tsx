@@ -61,7 +61,7 @@ export function TransferFormScreen({
   navigation,
   route: {params},
 }: NativeStackScreenProps<HouseholdParamList, 'TransferForm'>): ReactElement {
-  const {t} = useTranslation('entries');
+  const {t} = useTranslation(['entries', 'settings']);
   const move = useAppSelector(state =>
     selectSuggestedMove(state, params?.locationId),
   );
@@ -70,7 +70,7 @@ export function TransferFormScreen({
   ) : (
     <UnavailableForm title={t('transfer.addTitle')} cause="oneLocation">
       <Button
-        label={t('transfer.addLocation')}
+        label={t('settings:location.add')}
         onPress={() => navigation.navigate('LocationForm')}
       />
     </UnavailableForm>

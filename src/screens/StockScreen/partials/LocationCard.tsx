@@ -16,7 +16,7 @@ import {mapLocationTexts} from '../locationMappers';
 const MIN_CARD_WIDTH = 136;
 
 export function LocationCard({stock}: {stock: LocationStock}): ReactElement {
-  const {t} = useTranslation('stock');
+  const {t} = useTranslation(['stock', 'entries']);
   const formatter = useFormatter();
   const {fontScale} = useWindowDimensions();
   const menu = useOverlay();
