@@ -1,5 +1,7 @@
 import {expect} from '@playwright/test';
+import {buildPurchase} from '@dev/testing/recordBuilders';
 import {getField, pressButton, signIn} from './support/accountSteps';
+import {TODAY} from './support/dates';
 import {test} from './support/fixtures';
 import {goOffline, goOnline} from './support/phone';
 
@@ -24,4 +26,16 @@ test('Acceptance check 8: Offline sync', async ({createAccount, openPhone}) => {
   const secondPhone = await openPhone();
   await signIn(secondPhone, account);
   await expect(secondPhone.getByText('990 kg').first()).toBeVisible();
+});
+
+test('the offline banner does not move the burn button', async ({openApp}) => {
+  const page = await openApp([buildPurchase(TODAY - 1, {bags: 66})]);
+  const button = page.getByRole('button', {name: /1 bag burned/});
+  await page.getByText('Backed up').waitFor();
+  const expectedBox = await button.boundingBox();
+
+  await goOffline(page);
+
+  await expect(page.getByText('Offline — will sync')).toBeInViewport();
+  expect(await button.boundingBox()).toEqual(expectedBox);
 });

@@ -68,18 +68,21 @@ test('a restore drops later writes and changes the epoch', async () => {
 
   server.restoreSnapshot(snapshot);
 
-  const after = await client.send('GET', '/sync');
+  const {accessToken} = await client.call('POST', '/auth/login', {
+    email: 'user@example.com',
+    password: 'password',
+  });
+  const after = await client.withToken(accessToken).send('GET', '/sync');
   expect(after.body.locations).toEqual([]);
   expect(after.body.epoch).not.toBe(before.body.epoch);
 });
 
-test('a session that is newer than the restored snapshot gets server_restored', async () => {
-  const snapshot = server.createSnapshot();
+test('a restore ends a session with server_restored', async () => {
   const {refreshToken} = server.createAccount('password', {
     email: 'new@example.com',
   });
 
-  server.restoreSnapshot(snapshot);
+  server.restoreSnapshot(server.createSnapshot());
 
   const {body} = await client.send('POST', '/auth/refresh', {refreshToken});
   expect(body.code).toBe('server_restored');

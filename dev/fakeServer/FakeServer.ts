@@ -96,9 +96,10 @@ export class FakeServer {
     return structuredClone(this.state.database);
   }
 
-  /** Acts as an operator who restores a backup and then changes the epoch. */
+  /** Acts as an operator who restores a backup and then changes the epoch, which ends every session. */
   restoreSnapshot(snapshot: Database): void {
     this.state.database = structuredClone(snapshot);
+    this.revokeAllSessions();
     this.state.previousEpochs.push(this.state.epoch);
     this.state.epoch = randomUUID();
   }

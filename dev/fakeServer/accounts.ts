@@ -31,7 +31,7 @@ export function createAccount(
   return account;
 }
 
-/** The epoch prefix tells a revoked token from one that a restore has lost. */
+/** The epoch prefix tells a revoked token from one that a restore has ended. */
 export function createTokens(state: ServerState): Schemas['Tokens'] {
   return {
     accessToken: randomUUID(),

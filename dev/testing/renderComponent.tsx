@@ -1,19 +1,13 @@
-import {createFormatter} from '@i18n/formatter';
 import {FormatterContext} from '@i18n/FormatterContext';
 import {ServicesContext} from '@services/ServicesContext';
 import {render} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
 import {createFakeServices} from '../fakes/createFakeServices';
+import {createEnglishFormatter} from './createEnglishFormatter';
 
 /** Renders a component in English with fake services, without a store or navigator. */
 export function renderComponent(element: ReactElement): void {
-  const formatter = createFormatter({
-    language: 'en',
-    deviceLanguageTags: ['en-GB'],
-    uses24HourClock: true,
-    currency: 'EUR',
-    weightUnit: 'kg',
-  });
+  const formatter = createEnglishFormatter();
   const services = createFakeServices();
   render(element, {
     wrapper: ({children}) => (

@@ -4,6 +4,7 @@ import {
 } from '@dev/testing/recordBuilders';
 import {pressButton} from '../support/accountSteps';
 import {TODAY} from '../support/dates';
+import {goOffline} from '../support/phone';
 import type {Scene} from '../support/scene';
 
 const PURCHASE = buildPurchase(TODAY - 130, {bags: 180});
@@ -20,6 +21,14 @@ function buildFailedEntries(entryCount: number): Scene['records'] {
 }
 
 export const scenes: Scene[] = [
+  {
+    name: 'offline',
+    records: [PURCHASE],
+    async runSteps({page, t}) {
+      await goOffline(page);
+      await page.getByText(t('sync:banner.offline')).waitFor();
+    },
+  },
   {name: 'failed', records: buildFailedEntries(2)},
   {
     name: 'unreachable',

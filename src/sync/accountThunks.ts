@@ -3,8 +3,8 @@ import type {Schemas} from '@api/apiTypes';
 import {createAuthorizedClient} from '@api/authorizedClient';
 import {createHttpClient} from '@api/httpClient';
 import type {AppThunk} from '@store/createStore';
-import {removeSyncedData} from './removeSyncedData';
 import {beginSession, endSession, startSync, stopSync} from './sessionThunks';
+import {removeSyncedData} from './storageCleanup';
 
 /* These thunks reject with `ApiFailure`, or with the error of the phone's storage. */
 

@@ -7,6 +7,7 @@ import {
   GARAGE,
 } from '@dev/testing/recordBuilders';
 import {
+  CREDENTIALS,
   flushPromises,
   installFakeTimeouts,
   setUpSync,
@@ -182,8 +183,8 @@ test('entries that arrive pages before their location are kept', async () => {
 });
 
 describe('after the server is restored from an older backup', () => {
-  async function setUpRestore(changeData) {
-    const fixture = await setUpTwoPhones(ENTRY);
+  async function setUpRestore(changeData, backedUpEntries = [ENTRY]) {
+    const fixture = await setUpTwoPhones(...backedUpEntries);
     const snapshot = fixture.server.createSnapshot();
     changeData(fixture.first);
     await fixture.first.sync();
@@ -191,12 +192,19 @@ describe('after the server is restored from an older backup', () => {
     return fixture;
   }
 
+  /** The first sync finds that the restore has ended the session. */
+  async function signInAgain(phone) {
+    await phone.sync();
+    await flushPromises();
+    await phone.signInAndSync(CREDENTIALS);
+  }
+
   test('a phone gives it the missing entries back', async () => {
     const {first, addPhone} = await setUpRestore(phone =>
       phone.save(CELLAR, CELLAR_PURCHASE),
     );
 
-    await first.sync();
+    await signInAgain(first);
 
     expect((await addPhone()).household.entries).toHaveLength(2);
   });
@@ -206,7 +214,9 @@ describe('after the server is restored from an older backup', () => {
       phone.store.dispatch(deleteRecords([ENTRY.id])),
     );
 
-    await syncInTurn(second, first, second);
+    await signInAgain(second);
+    await signInAgain(first);
+    await second.sync();
 
     expect(second.household.entries).toEqual([]);
   });
@@ -215,16 +225,19 @@ describe('after the server is restored from an older backup', () => {
     const {first} = await setUpRestore(phone => phone.save(CELLAR));
     first.save(CELLAR_PURCHASE);
 
-    await first.sync();
+    await signInAgain(first);
 
     expect(first.findRecord(CELLAR_PURCHASE.id).syncState).toBe('synced');
   });
 
-  test('records that the backup holds are not uploaded again', async () => {
-    const {server, first} = await setUpRestore(phone => phone.save(CELLAR));
+  test('a long history that the backup holds is not uploaded again', async () => {
+    const {server, first} = await setUpRestore(
+      phone => phone.save(CELLAR),
+      buildDailyConsumptions('2027-01-10', 60),
+    );
     server.requestLines.length = 0;
 
-    await first.sync();
+    await signInAgain(first);
 
     expect(server.requestLines.filter(line => line.startsWith('PUT'))).toEqual([
       `PUT /locations/${CELLAR.id}`,

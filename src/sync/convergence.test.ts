@@ -128,13 +128,7 @@ const SYSTEM_ACTIONS = {
 
 const SESSION_ACTIONS = {
   expireTokens: ({server}) => server.expireAccessTokens(),
-  async signOutAndIn({phone, server, network, undoStacks}) {
-    undoStacks.set(phone, []);
-    await phone.store.dispatch(signOut());
-    phone.fetch = server.fetch;
-    await phone.signIn(CREDENTIALS);
-    phone.fetch = network.fetch;
-  },
+  signOut: ({phone}) => phone.store.dispatch(signOut()),
 };
 
 const BACKUP_ACTIONS = {
@@ -170,6 +164,16 @@ function createScenarioArbitrary(rareActions) {
   });
 }
 
+async function signInIfSignedOut({phone, server, undoStacks}) {
+  if (phone.session.status === 'signedOut') {
+    const phoneFetch = phone.fetch;
+    undoStacks.set(phone, []);
+    phone.fetch = server.fetch;
+    await phone.signIn(CREDENTIALS);
+    phone.fetch = phoneFetch;
+  }
+}
+
 async function runScenario({clockSkews, steps}) {
   const {server, phone: firstPhone, addPhone} = await setUpSync(4);
   firstPhone.save(CELLAR);
@@ -191,8 +195,8 @@ async function runScenario({clockSkews, steps}) {
   for (const {name, phoneIndex, index} of steps) {
     const phone = phones[phoneIndex];
     phones.forEach(other => other.clock.advanceTime(index % 3));
-    const {isRestoring} = phone.store.getState().storage.settings;
-    if (!(isRestoring && name in USER_ACTIONS)) {
+    await signInIfSignedOut({...context, phone});
+    if (!(phone.settings.isRestoring && name in USER_ACTIONS)) {
       await ACTIONS[name]({...context, phone}, index);
     }
     await flushPromises();
@@ -203,6 +207,8 @@ async function runScenario({clockSkews, steps}) {
   await flushPromises();
   for (const phone of [...phones, ...phones, ...phones]) {
     phone.connectivity.setOnline(true);
+    await flushPromises();
+    await signInIfSignedOut({...context, phone});
     await flushPromises();
   }
   await Promise.all(phones.map(phone => phone.stop()));

@@ -127,20 +127,36 @@ describe('when the session expires with five pending entries', () => {
   });
 });
 
-test('a session that a restored backup lacks keeps synced records for the next sign-in', async () => {
-  const {server, addPhone} = await setUpSync();
-  const snapshot = server.createSnapshot();
-  const phone = await addPhone();
-  phone.save(buildConsumption('2027-01-10'));
-  await phone.sync();
-  server.restoreSnapshot(snapshot);
-  await phone.sync();
-  await flushPromises();
-  expect(phone.session.status).toBe('signedOut');
+describe('when a restored backup ends the session', () => {
+  async function setUpLostEntry() {
+    const fixture = await setUpSync();
+    const {server, phone} = fixture;
+    const snapshot = server.createSnapshot();
+    phone.save(buildConsumption('2027-01-10'));
+    await phone.sync();
+    server.restoreSnapshot(snapshot);
+    await phone.sync();
+    await flushPromises();
+    return fixture;
+  }
 
-  await phone.signInAndSync(CREDENTIALS);
+  test('the user is signed out', async () => {
+    const {phone} = await setUpLostEntry();
 
-  expect((await addPhone()).household.entries).toHaveLength(1);
+    expect(phone.session.status).toBe('signedOut');
+  });
+
+  test('an entry that the backup lacks survives a sign-out before the next sync', async () => {
+    const {server, phone, addPhone} = await setUpLostEntry();
+    server.refusal = {code: 'service_unavailable', pattern: /^(GET|PUT)/};
+    await phone.signInAndSync(CREDENTIALS);
+    await phone.store.dispatch(signOut());
+    server.refusal = null;
+
+    await phone.signInAndSync(CREDENTIALS);
+
+    expect((await addPhone()).household.entries).toHaveLength(1);
+  });
 });
 
 test('the reminder is still on after an expired session', async () => {

@@ -26,7 +26,7 @@ import {
   storeRecords,
   updateLocalSettings,
 } from '@store/storageThunks';
-import {removeSyncedData} from './removeSyncedData';
+import {removeSyncedData, requeueAllRecords} from './storageCleanup';
 import {SyncRunner} from './SyncRunner';
 
 type CleanUpStorage = (
@@ -125,11 +125,11 @@ export function endSession(
     const {household, storage} = getState();
     context.householdStorage = null;
     dispatch(householdClosed());
-    // If a step fails, the next launch finds a session without tokens and expires it.
+    // If this fails, the next launch finds a session without tokens and expires it.
+    await cleanUpStorage(householdStorage, household, storage.settings)
+      .then(() => saveSession(services.keyValueStorage, null))
+      .catch(() => undefined);
     await Promise.allSettled([
-      cleanUpStorage(householdStorage, household, storage.settings).then(() =>
-        saveSession(services.keyValueStorage, null),
-      ),
       services.tokenStore.clear(),
       services.notifications.cancel(REMINDER_ID),
       services.files.removeTemporaryFiles(),
@@ -140,10 +140,9 @@ export function endSession(
 }
 
 function expireSession(error: unknown): AppThunk<Promise<void>> {
-  // After the server lost data, the phone's synced records may be the only copy.
   const isServerRestored = getFailureCode(error) === 'server_restored';
   return endSession(
-    isServerRestored ? storage => storage.flush() : removeSyncedData,
+    isServerRestored ? requeueAllRecords : removeSyncedData,
     'expired',
   );
 }

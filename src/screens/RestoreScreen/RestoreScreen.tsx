@@ -11,8 +11,9 @@ import type {RootState} from '@store/createStore';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {selectConnectionProblem} from '@store/syncSelectors';
 import {syncNow} from '@sync/syncThunks';
-import {RADII, SHADOWS, SPACING} from '@theme/metrics';
+import {SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
+import {IllustrationCard} from '../shared/settings/IllustrationCard';
 import {SignOutDialog} from '../shared/SignOutDialog';
 import {SyncProgressBar} from '../shared/SyncProgressBar';
 
@@ -60,11 +61,11 @@ export function RestoreScreen(): ReactElement {
     <ScreenFrame>
       <FormBody isScrollable={false} footer={footer}>
         <ScrollView contentContainerStyle={styles.content}>
-          <View style={[styles.picture, {backgroundColor: colors.hero}]}>
+          <IllustrationCard style={styles.picture}>
             <PalletIllustration
               bagCount={Math.max(1, Math.round(ratio * PALLET_BAG_COUNT))}
             />
-          </View>
+          </IllustrationCard>
           <Text role="heading" variant="heading" align="center">
             {t(`restore.${status}.title`)}
           </Text>
@@ -94,12 +95,6 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     padding: SPACING.gutter,
   },
-  picture: {
-    alignItems: 'center',
-    marginBottom: SPACING.gutter,
-    paddingVertical: 36,
-    borderRadius: RADII.hero,
-    boxShadow: SHADOWS.hero,
-  },
+  picture: {marginBottom: SPACING.gutter, paddingVertical: 36},
   progress: {minHeight: 56, justifyContent: 'center'},
 });

@@ -2,7 +2,7 @@ import {TabScreen} from '@components/templates/TabScreen';
 import {useSyncRefresh} from '@hooks/useSyncRefresh';
 import {useFormatter} from '@i18n/FormatterContext';
 import {AddEntryButton} from '@screens/shared/AddEntryButton';
-import {SyncBanner} from '@screens/shared/SyncBanner';
+import {StorageNotices} from '@screens/shared/StorageNotices';
 import {SyncStatus} from '@screens/shared/SyncStatus';
 import {useAppSelector} from '@store/hooks';
 import {selectCurrentPeriod} from '@store/householdSelectors';
@@ -21,7 +21,7 @@ export function StockScreen(): ReactElement {
       title={t('tabs.stock')}
       subtitle={formatter.formatPeriodTitle(period)}
       trailing={<SyncStatus />}
-      banner={<SyncBanner />}
+      banner={<StorageNotices />}
       refresh={refresh}
       floatingButton={<AddEntryButton />}>
       <StockCards />

@@ -1,7 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {launchSignedOut, submitSignIn} from '@dev/testing/accountFixture';
 import {pressButton} from '@dev/testing/entryActions';
-import {buildDailyConsumptions} from '@dev/testing/recordBuilders';
+import {
+  buildDailyConsumptions,
+  buildPurchase,
+} from '@dev/testing/recordBuilders';
 import {renderApp} from '@dev/testing/renderApp';
 import {CREDENTIALS, setUpSync} from '@dev/testing/syncFixture';
 
@@ -55,4 +58,16 @@ test('confirming without a server returns to Welcome', async () => {
   expect(
     await screen.findByRole('button', {name: 'Sign in'}),
   ).toBeOnTheScreen();
+});
+
+test('an Undo toast does not outlive the session', async () => {
+  await renderApp({records: [buildPurchase('2027-01-04')]});
+  await pressButton(/1 bag burned/);
+  await openDialog();
+  await screen.findByText(/^1 change isn’t/);
+
+  confirmDialog();
+
+  await screen.findByRole('button', {name: 'Sign in'});
+  expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
 });

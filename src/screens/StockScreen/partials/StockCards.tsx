@@ -1,5 +1,6 @@
 import {SectionTitle} from '@components/atoms/SectionTitle';
 import {useFocusedSelector} from '@hooks/useFocusedSelector';
+import {SyncNotices} from '@screens/shared/SyncNotices';
 import {SPACING} from '@theme/metrics';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -21,10 +22,15 @@ export function StockCards(): ReactElement {
     <>
       <StockHero overview={overview} />
       {overview.runOut.status === 'noEntries' ? (
-        <NoStockCard />
+        <>
+          <SyncNotices />
+          <NoStockCard />
+        </>
       ) : (
         <>
           <QuickBurnCard />
+          {/* Below the burn button, which must not move between two taps. */}
+          <SyncNotices />
           {earlyRunOut && (
             <EarlyRunOutNotice {...earlyRunOut} today={overview.pace.today} />
           )}

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
-import {useController, type Path} from 'react-hook-form';
+import type {FieldPathByValue, Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {TextField, type TextFieldProps} from '@components/molecules/TextField';
+import {FormTextField} from '@components/molecules/FormTextField';
+import type {TextFieldProps} from '@components/molecules/TextField';
 import {PASSWORD_LENGTH} from '@domain/limits';
 import type {RequestForm, TextValues} from './useRequestForm';
 
@@ -29,7 +30,7 @@ const INPUT_PROPS_BY_TYPE = {
 
 interface AccountFieldProps<Values extends TextValues> {
   form: RequestForm<Values>;
-  name: Path<Values>;
+  name: FieldPathByValue<Values, string>;
   type: keyof typeof INPUT_PROPS_BY_TYPE;
   label: string;
   hasLengthHint?: boolean;
@@ -46,18 +47,14 @@ export function AccountField<Values extends TextValues>({
   nextName,
 }: AccountFieldProps<Values>): ReactElement {
   const {t} = useTranslation('account');
-  const {field, fieldState} = useController({control: form.control, name});
   const lengthHint = t('fields.passwordHint', {min: PASSWORD_LENGTH.min});
   return (
-    <TextField
+    <FormTextField
       {...INPUT_PROPS_BY_TYPE[type]}
-      ref={field.ref}
+      control={form.control}
+      name={name}
       label={label}
       hint={hasLengthHint ? lengthHint : undefined}
-      error={fieldState.error?.message}
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
       enterKeyHint={nextName ? 'next' : 'done'}
       submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
       onSubmitEditing={() =>

@@ -37,3 +37,12 @@ export function removeSyncedData(
   });
   return storage.flush();
 }
+
+/** For a server that has lost data. The phone may hold the only copy, which no later sign-out may remove. */
+export function requeueAllRecords(
+  storage: HouseholdStorage,
+  household: Household,
+): Promise<void> {
+  storage.stageRecords(listRecords(household).map(markPending));
+  return storage.flush();
+}
