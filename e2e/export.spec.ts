@@ -75,7 +75,7 @@ test('a PDF made offline has the bag that was just burned', async ({
   const pages = await readPdf(await exportFile(page, 'Export PDF'));
 
   expect(pages.flat()).toContainEqual(
-    expect.stringMatching(/Consumption \| Garage \| Standard \| −1 \| 15 kg$/),
+    expect.stringMatching(/Consumption \| Garage \| Standard \| −1 \| 15\skg$/),
   );
 });
 

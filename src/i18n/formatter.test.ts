@@ -20,22 +20,22 @@ const english = buildFormatter();
 
 describe('quantities', () => {
   it.each([
-    ['en', 0, '0 bags'],
-    ['en', 0.5, '0.5 bag'],
-    ['en', 1, '1 bag'],
-    ['en', 1.5, '1.5 bags'],
-    ['en', -1, '−1 bag'],
-    ['en', -2, '−2 bags'],
-    ['fr', 1.5, '1,5 sac'],
-    ['fr', 2, '2 sacs'],
-    ['de', 1200, '1.200 Säcke'],
-    ['es', 0.5, '0,5 sacos'],
+    ['en', 0, '0\u00A0bags'],
+    ['en', 0.5, '0.5\u00A0bag'],
+    ['en', 1, '1\u00A0bag'],
+    ['en', 1.5, '1.5\u00A0bags'],
+    ['en', -1, '−1\u00A0bag'],
+    ['en', -2, '−2\u00A0bags'],
+    ['fr', 1.5, '1,5\u00A0sac'],
+    ['fr', 2, '2\u00A0sacs'],
+    ['de', 1200, '1.200\u00A0Säcke'],
+    ['es', 0.5, '0,5\u00A0sacos'],
   ] as const)('formats bags in %s: %d', (language, bags, expected) => {
     expect(buildFormatter({language}).formatBags(bags)).toBe(expected);
   });
 
   it('adds a plus sign on request', () => {
-    expect(english.formatBags(60, {isSigned: true})).toBe('+60 bags');
+    expect(english.formatBags(60, {isSigned: true})).toBe('+60\u00A0bags');
   });
 
   it('omits the sign of a value that rounds to zero', () => {
@@ -43,8 +43,8 @@ describe('quantities', () => {
   });
 
   it.each([
-    ['kg', 97_500, '97.5 kg'],
-    ['lb', 18_144, '40 lb'],
+    ['kg', 97_500, '97.5\u00A0kg'],
+    ['lb', 18_144, '40\u00A0lb'],
   ] as const)('formats a weight in %s', (weightUnit, grams, expected) => {
     expect(buildFormatter({weightUnit}).formatWeight(grams)).toBe(expected);
   });

@@ -48,6 +48,11 @@ export interface Formatter extends NumberFormatter, DateFormatter {
 /** Languages that write "0.5 bag", although their plural rules select the plural. */
 const SINGULAR_FRACTION_LANGUAGES: Language[] = ['en', 'de'];
 
+/** Joins with a no-break space, so that a line never ends between `value` and `unit`. */
+function appendUnit(value: string, unit: string): string {
+  return `${value}\u00A0${unit}`;
+}
+
 export function createFormatter(settings: FormatterSettings): Formatter {
   const {language, deviceLanguageTags, currency, weightUnit} = settings;
   const t = i18n.getFixedT(language);
@@ -90,14 +95,14 @@ export function createFormatter(settings: FormatterSettings): Formatter {
     formatBags: (bags, options) =>
       bags === null
         ? MISSING_VALUE
-        : `${numbers.formatNumber(bags, options)} ${formatBagUnit(bags)}`,
+        : appendUnit(numbers.formatNumber(bags, options), formatBagUnit(bags)),
     formatBagUnit,
     formatDayCount: count =>
-      `${numbers.formatNumber(count)} ${t('units.day', {count})}`,
+      appendUnit(numbers.formatNumber(count), t('units.day', {count})),
     formatWeight: (grams, options) =>
       grams === null
         ? MISSING_VALUE
-        : `${formatWeightValue(grams, options)} ${weightUnit}`,
+        : appendUnit(formatWeightValue(grams, options), weightUnit),
     formatWeightValue,
     formatUnitPrice: centsPerKg =>
       numbers.formatPreciseMoney(

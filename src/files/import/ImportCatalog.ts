@@ -93,7 +93,7 @@ export class ImportCatalog {
       bagType = {
         kind: 'bagType',
         id: createUuid(),
-        name: name ?? this.formatWeight(weightGrams),
+        name: name ?? this.formatWeight(weightGrams).replace(/\s/g, ' '),
         weightKg: fromGrams(weightGrams),
         archived: false,
       };

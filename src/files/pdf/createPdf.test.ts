@@ -31,10 +31,10 @@ describe('the summary', () => {
     ]);
 
     expect(lines.slice(3, 7)).toEqual([
-      'Burned · 2.5 bags | Cost of bags burned',
-      '37.5 kg | €18.75',
-      'Bought · 60 bags | Cost of purchases | Average per bag | Average per kg',
-      '900 kg | €450.00 | €7.50 | €0.500',
+      'Burned · 2.5\u00A0bags | Cost of bags burned',
+      '37.5\u00A0kg | €18.75',
+      'Bought · 60\u00A0bags | Cost of purchases | Average per bag | Average per kg',
+      '900\u00A0kg | €450.00 | €7.50 | €0.500',
     ]);
   });
 
@@ -47,8 +47,8 @@ describe('the summary', () => {
       {dates: ['2026-10-01', '2027-04-30']},
     );
 
-    expect(lines).toContain('30 kg | €12.00');
-    expect(lines).toContain('0 kg | €0.00 | — | —');
+    expect(lines).toContain('30\u00A0kg | €12.00');
+    expect(lines).toContain('0\u00A0kg | €0.00 | — | —');
   });
 });
 
@@ -112,11 +112,11 @@ describe('the table', () => {
     ]);
 
     expect(lines.slice(lines.indexOf(HEADER) + 1, -1)).toEqual([
-      '1 Oct 2026 | Purchase | Garage | Standard | +66 | 990 kg | €462.00',
+      '1 Oct 2026 | Purchase | Garage | Standard | +66 | 990\u00A0kg | €462.00',
       'Farm shop · One pallet',
-      '2 Oct 2026 | Consumption | Garage | Standard | −1.5 | 22.5 kg',
-      '3 Oct 2026 | Move | Garage → Cellar | Standard | 10 | 150 kg',
-      '4 Oct 2026 | Correction | Garage | Standard | −2 | 30 kg',
+      '2 Oct 2026 | Consumption | Garage | Standard | −1.5 | 22.5\u00A0kg',
+      '3 Oct 2026 | Move | Garage → Cellar | Standard | 10 | 150\u00A0kg',
+      '4 Oct 2026 | Correction | Garage | Standard | −2 | 30\u00A0kg',
     ]);
   });
 

@@ -12,7 +12,7 @@ it('writes 1234.5 in French with its no-break spaces', async () => {
   );
 
   expect(lines).toContain(
-    '1 févr. 2027 | Achat | Garage | Standard | +132 | 1\u202F980 kg | 1\u202F234,50\u00A0€',
+    '1 févr. 2027 | Achat | Garage | Standard | +132 | 1\u202F980\u00A0kg | 1\u202F234,50\u00A0€',
   );
 });
 
@@ -28,7 +28,7 @@ it('uses pounds and the currency of the profile', async () => {
     {weightUnit: 'lb', currency: 'USD', deviceLanguageTags: ['en-US']},
   );
 
-  expect(lines).toContain('2,000 lb | $300.00 | $6.00 | $0.150');
+  expect(lines).toContain('2,000\u00A0lb | $300.00 | $6.00 | $0.150');
 });
 
 it.each([

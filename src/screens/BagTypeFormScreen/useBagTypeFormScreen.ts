@@ -67,7 +67,10 @@ export function useBagTypeFormScreen(
     if (findDuplicate(items, name)) {
       form.setValue(
         'name',
-        `${name} ${formatter.formatWeight(toGrams(weightKg))}`,
+        `${name} ${formatter.formatWeight(toGrams(weightKg))}`.replace(
+          /\s/g,
+          ' ',
+        ),
         {shouldDirty: true},
       );
     }

@@ -37,7 +37,7 @@ async function renderHistory(records = RECORDS) {
 function listSentences() {
   return screen
     .queryAllByTestId('history-entry')
-    .map(row => row.props.accessibilityLabel);
+    .map(row => row.props.accessibilityLabel.replace(/\s/g, ' '));
 }
 
 function listVerbs() {
