@@ -3,6 +3,7 @@ import {
   useEffect,
   useLayoutEffect,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
   type RefObject,
@@ -38,7 +39,7 @@ function DismissalObserver({
   return null;
 }
 
-/** The modal and backdrop under `Sheet` and `Dialog`. */
+/** The modal and backdrop under `Sheet` and `Dialog`. It renders nothing until it first opens. */
 export function Overlay({
   isVisible,
   onClose,
@@ -46,12 +47,19 @@ export function Overlay({
   label,
   position,
   children,
-}: OverlayProps): ReactElement {
+}: OverlayProps): ReactElement | null {
   const {colors} = useTheme();
   const onClosedRef = useRef<() => void>(undefined);
   useLayoutEffect(() => {
     onClosedRef.current = isVisible ? undefined : onClosed;
   });
+  const [hasOpened, setHasOpened] = useState(isVisible);
+  if (isVisible && !hasOpened) {
+    setHasOpened(true);
+  }
+  if (!hasOpened) {
+    return null;
+  }
   return (
     <Modal
       visible={isVisible}

@@ -12,59 +12,60 @@ import {useSheetMotion} from './useSheetMotion';
 
 interface SheetProps extends OverlayControls {
   title: string;
-  /** Buttons that stay visible under the scrolling content. */
-  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({
+/** A component of its own, so that a closed sheet creates no animation or gesture. */
+function SheetPanel({
   title,
-  footer,
+  isVisible,
+  onClose,
   children,
-  ...controls
 }: SheetProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const {panelStyle, dragHandlers} = useSheetMotion(
-    controls.isVisible,
-    controls.onClose,
-  );
+  const {panelStyle, dragHandlers} = useSheetMotion(isVisible, onClose);
   return (
-    <Overlay {...controls} label={title} position="flex-end">
-      <Animated.View
-        style={[
-          styles.panel,
-          {
-            backgroundColor: colors.surface,
-            marginTop: insets.top + SPACING.section,
-            paddingBottom: insets.bottom,
-          },
-          panelStyle,
-        ]}>
-        <View {...dragHandlers}>
-          <View style={[styles.handle, {backgroundColor: colors.border}]} />
-          <View style={styles.header}>
-            <Text role="heading" variant="section" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              iconSize={22}
-              color="secondaryText"
-              label={t('actions.close')}
-              onPress={controls.onClose}
-            />
-          </View>
+    <Animated.View
+      style={[
+        styles.panel,
+        {
+          backgroundColor: colors.surface,
+          marginTop: insets.top + SPACING.section,
+          paddingBottom: insets.bottom,
+        },
+        panelStyle,
+      ]}>
+      <View {...dragHandlers}>
+        <View style={[styles.handle, {backgroundColor: colors.border}]} />
+        <View style={styles.header}>
+          <Text role="heading" variant="section" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            iconSize={22}
+            color="secondaryText"
+            label={t('actions.close')}
+            onPress={onClose}
+          />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        {footer ? <View style={styles.content}>{footer}</View> : null}
-      </Animated.View>
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Overlay {...props} label={props.title} position="flex-end">
+      <SheetPanel {...props} />
     </Overlay>
   );
 }
