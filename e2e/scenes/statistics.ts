@@ -62,8 +62,10 @@ function createScene(
     async runSteps(context) {
       const {page, t} = context;
       await page.getByRole('tab', {name: t('tabs.statistics')}).click();
+      // The lower cards mount after the first ones.
       await page
-        .getByRole('heading', {name: t('tabs.statistics'), exact: true})
+        .getByTestId('price-trend-card')
+        .or(page.getByText(t('statistics:empty.title'), {exact: true}))
         .waitFor();
       for (const step of steps) {
         await step(context);
@@ -87,15 +89,10 @@ function selectPeriod(optionIndex: number): Step {
   };
 }
 
-/** A negative `buttonIndex` counts from the card's last button. */
+/** A `buttonIndex` of -1 is the card's last button. */
 function pressButton(cardTestId: string, buttonIndex: number): Step {
-  return async ({page}) => {
-    const buttons = await page
-      .getByTestId(cardTestId)
-      .getByRole('button')
-      .all();
-    await buttons.at(buttonIndex)?.click();
-  };
+  return ({page}) =>
+    page.getByTestId(cardTestId).getByRole('button').nth(buttonIndex).click();
 }
 
 const demo = {records: DEMO_RECORDS};

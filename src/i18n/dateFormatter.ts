@@ -1,8 +1,7 @@
 import {
-  createMonth,
-  getFirstDay,
   getLocalDate,
   getMonth,
+  getMonthOfYear,
   getYear,
   type Day,
   type Month,
@@ -55,6 +54,8 @@ export function createDateFormatter(
 ): DateFormatter {
   const t = i18n.getFixedT(language);
   const patterns = getDatePatterns(language, region);
+  const monthNames = moment.localeData(language).months();
+  const shortMonthNames = moment.localeData(language).monthsShort();
 
   function applyPattern(day: Day, pattern: string): string {
     return moment(getLocalDate(day, 12)).locale(language).format(pattern);
@@ -77,11 +78,9 @@ export function createDateFormatter(
       : formatDayWithYear(day, style);
   }
 
-  function formatMonth(month: Month, style: MonthStyle): string {
-    const name = applyPattern(
-      getFirstDay(month),
-      style === 'short' ? 'MMM' : 'MMMM',
-    );
+  function formatMonthOfYear(monthOfYear: number, style: MonthStyle): string {
+    const names = style === 'short' ? shortMonthNames : monthNames;
+    const name = names[monthOfYear - 1] ?? '';
     if (style === 'inSentence') {
       return name;
     }
@@ -89,6 +88,10 @@ export function createDateFormatter(
     return style === 'narrow'
       ? initial
       : initial + name.slice(1).replace('.', '');
+  }
+
+  function formatMonth(month: Month, style: MonthStyle): string {
+    return formatMonthOfYear(getMonthOfYear(month), style);
   }
 
   return {
@@ -105,7 +108,6 @@ export function createDateFormatter(
     formatMonth,
     formatMonthWithYear: (month, style) =>
       `${formatMonth(month, style)} ${getYear(month)}`,
-    formatMonthOfYear: (monthOfYear, style) =>
-      formatMonth(createMonth(2000, monthOfYear), style),
+    formatMonthOfYear,
   };
 }

@@ -1,7 +1,7 @@
 import {RADII, SHADOWS, SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Divider} from '../atoms/Divider';
 import {Text} from '../atoms/Text';
 import {HeroFigure, type HeroFigureProps} from '../molecules/HeroFigure';
@@ -16,6 +16,8 @@ interface HeroCardProps {
   aside?: string;
   /** A line under the value. */
   caption?: string;
+  /** Above the figures. */
+  figuresCaption?: string;
   /** Up to three. */
   figures?: HeroFigureProps[];
   /** Under the figures. */
@@ -24,6 +26,8 @@ interface HeroCardProps {
 }
 
 const FULL_SIZE_CHARACTER_COUNT = 6;
+/** A narrower window gets less padding, so that three figures stay on one line. */
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 export function HeroCard({
   overline,
@@ -32,13 +36,21 @@ export function HeroCard({
   badge,
   aside,
   caption,
+  figuresCaption,
   figures = [],
   children,
   testID,
 }: HeroCardProps): ReactElement {
   const {colors} = useTheme();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   return (
-    <View testID={testID} style={[styles.card, {backgroundColor: colors.hero}]}>
+    <View
+      testID={testID}
+      style={[
+        styles.card,
+        isNarrow && styles.narrowCard,
+        {backgroundColor: colors.hero},
+      ]}>
       <View style={[styles.line, styles.header]}>
         <Text variant="overline" color="accent" style={styles.text}>
           {overline}
@@ -78,6 +90,11 @@ export function HeroCard({
       {figures.length > 0 && (
         <View style={styles.footer}>
           <Divider color="heroOverlay" />
+          {figuresCaption ? (
+            <Text variant="label" color="accent" style={styles.figuresCaption}>
+              {figuresCaption}
+            </Text>
+          ) : null}
           <View style={styles.line}>
             {figures.map(figure => (
               <HeroFigure key={figure.label} {...figure} />
@@ -97,6 +114,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.hero,
     boxShadow: SHADOWS.hero,
   },
+  narrowCard: {paddingHorizontal: SPACING.gutter},
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -107,8 +125,9 @@ const styles = StyleSheet.create({
   },
   header: {alignItems: 'center'},
   text: {maxWidth: '100%'},
-  longValue: {fontSize: 36, lineHeight: 48},
+  longValue: {fontSize: 36},
   // Android applies a nested span's line height to the whole line.
   unit: {lineHeight: undefined},
   footer: {gap: SPACING.gap, marginTop: SPACING.gutter},
+  figuresCaption: {marginBottom: -SPACING.small},
 });

@@ -47,7 +47,7 @@ export interface PriceChange {
 export interface PriceAnalysis {
   /** One item for each month that has purchases, oldest first. */
   trend: MonthlyPrice[];
-  /** Null unless `trend` has two months. */
+  /** Null unless two months have a priced purchase. */
   change: PriceChange | null;
   /** Cheapest first. Empty unless there are suppliers to compare. */
   suppliers: SupplierPrice[];
@@ -96,12 +96,14 @@ function getOtherCentsPerKg(
   );
 }
 
-function getPriceChange(trend: readonly MonthlyPrice[]): PriceChange | null {
-  const latest = trend.at(-1);
-  if (!latest || trend.length === 1) {
+function getPriceChange(
+  monthlyPrices: readonly MonthlyPrice[],
+): PriceChange | null {
+  const latest = monthlyPrices.at(-1);
+  if (!latest || monthlyPrices.length === 1) {
     return null;
   }
-  const earlierCentsPerKg = getOtherCentsPerKg(trend, latest);
+  const earlierCentsPerKg = getOtherCentsPerKg(monthlyPrices, latest);
   return {
     latest,
     earlierCentsPerKg,
@@ -124,11 +126,11 @@ function listSupplierPrices(purchases: readonly Purchase[]): SupplierPrice[] {
 
 /** Months are compared within their own year, so that inflation does not favour the months of early years. */
 function listPriceSamples(
-  trend: readonly MonthlyPrice[],
+  monthlyPrices: readonly MonthlyPrice[],
   months: SeasonMonths,
 ): PriceSample[] {
   return groupItems(
-    trend,
+    monthlyPrices,
     ({month}) => getPeriod(getFirstDay(month), months).seasonYear,
   )
     .filter(([, prices]) => prices.length > 1)
@@ -152,11 +154,12 @@ function getSavingRatio(samples: readonly PriceSample[]): number {
 }
 
 function findCheapestMonth(
-  trend: readonly MonthlyPrice[],
+  monthlyPrices: readonly MonthlyPrice[],
   months: SeasonMonths,
 ): CheapestMonth | null {
-  const candidates = groupItems(listPriceSamples(trend, months), ({price}) =>
-    getMonthOfYear(price.month),
+  const candidates = groupItems(
+    listPriceSamples(monthlyPrices, months),
+    ({price}) => getMonthOfYear(price.month),
   )
     .filter(([, samples]) => samples.length >= MIN_SAMPLE_COUNT)
     .map(([monthOfYear, samples]) => ({
@@ -169,19 +172,23 @@ function findCheapestMonth(
   return candidates[0] ?? null;
 }
 
-/** Averages are weighted by kg. Free bags are excluded, because they have no price to compare. */
+function listMonthlyPrices(purchases: readonly Purchase[]): MonthlyPrice[] {
+  return groupItems(purchases, ({day}) => getMonth(day)).map(
+    ([month, group]) => ({month, ...getAveragePrice(group)}),
+  );
+}
+
+/** Averages are weighted by kg. The trend covers all purchases; the comparisons exclude free bags, which have no price to compare. */
 export function analyzePrices(
   purchases: readonly Purchase[],
   months: SeasonMonths,
 ): PriceAnalysis {
   const pricedPurchases = purchases.filter(({totalPrice}) => totalPrice > 0);
-  const trend = groupItems(pricedPurchases, ({day}) => getMonth(day)).map(
-    ([month, group]) => ({month, ...getAveragePrice(group)}),
-  );
+  const paidPrices = listMonthlyPrices(pricedPurchases);
   return {
-    trend,
-    change: getPriceChange(trend),
+    trend: listMonthlyPrices(purchases),
+    change: getPriceChange(paidPrices),
     suppliers: listSupplierPrices(pricedPurchases),
-    cheapestMonth: findCheapestMonth(trend, months),
+    cheapestMonth: findCheapestMonth(paidPrices, months),
   };
 }

@@ -14,6 +14,7 @@ import {
   calculateTotals,
   type Ledger,
   type MonthlyTotals,
+  type Spending,
   type Totals,
 } from './totals';
 import {
@@ -35,6 +36,8 @@ export interface Statistics {
   period: Period | null;
   today: Day;
   totals: Totals;
+  /** The purchases of the gap before `period`. Null if there are none, or if `period` is not a season. */
+  preSeasonPurchased: Spending | null;
   /** Null if there are no purchases to take a price from. */
   burnedCostCents: number | null;
   monthlyTotals: MonthlyTotals[];
@@ -97,10 +100,14 @@ export function calculateStatistics(
   const {seasonYear, kind} = period ?? pace.period;
   const lastCurveYear = kind === 'gap' ? seasonYear - 1 : seasonYear;
   const monthlyTotals = calculateMonthlyTotals(ledger, range);
+  const budget = calculateBudget(ledger.purchases, seasonYear, settings, pace);
+  const gapPurchased = calculateTotals(ledger, budget.gap).purchased;
   return {
     period,
     today,
     totals: calculateTotals(ledger, range),
+    preSeasonPurchased:
+      period?.kind === 'season' && gapPurchased.bags > 0 ? gapPurchased : null,
     burnedCostCents: calculateConsumptionCost(ledger, range),
     monthlyTotals,
     seasonTotals:
@@ -113,7 +120,7 @@ export function calculateStatistics(
         ? compareToPreviousSeason(ledger, seasonYear, settings, today)
         : null,
     seasonCurves: listSeasonCurves(ledger, lastCurveYear, settings, today),
-    budget: calculateBudget(ledger.purchases, seasonYear, settings, pace),
+    budget,
     prices: analyzePrices(ledger.purchases, settings),
   };
 }

@@ -1,7 +1,8 @@
 import type {ColorName} from '@theme/colors';
 import {MOTION_DURATION_MS} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
-import {useEffect, type ReactElement} from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import {memo, useEffect, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BarChart as GiftedBarChart} from 'react-native-gifted-charts';
 import Animated, {
@@ -24,7 +25,8 @@ export interface BarChartData extends Omit<ChartSlots, 'slotCount'> {
   values: number[];
 }
 
-export function BarChart({
+/** Renders again only when the content of its props changes. */
+export const BarChart = memo(function BarChart({
   values,
   color,
   ...slots
@@ -75,7 +77,7 @@ export function BarChart({
       }}
     </ChartFrame>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   bars: {height: PLOT_HEIGHT, transformOrigin: 'bottom'},

@@ -80,7 +80,7 @@ export function ChartFrame({
       style={{height: plotTop + PLOT_HEIGHT + LABEL_SPACE * fontScale}}
       onLayout={({nativeEvent: {layout}}) => {
         // A hidden tab reports a width of 0.
-        if (layout.width > 0) {
+        if (layout.width > 0 && layout.width !== width) {
           setMeasuredWidth(layout.width);
         }
       }}>

@@ -1,5 +1,6 @@
 import {useTheme} from '@theme/useTheme';
-import type {ReactElement} from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {LineChart as GiftedLineChart} from 'react-native-gifted-charts';
 import {createAxisScale, type AxisScaleOptions} from '@domain/axisScale';
@@ -29,7 +30,8 @@ export interface LineChartData extends ChartSlots {
   scaleOptions?: AxisScaleOptions;
 }
 
-export function LineChart({
+/** Renders again only when the content of its props changes. */
+export const LineChart = memo(function LineChart({
   lines,
   scaleOptions,
   ...slots
@@ -99,4 +101,4 @@ export function LineChart({
       )}
     </ChartFrame>
   );
-}
+}, isDeepEqual);

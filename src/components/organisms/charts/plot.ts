@@ -5,7 +5,7 @@ export const PLOT_HEIGHT = 140;
 export const MAX_CHART_FONT_SCALE = 1.3;
 /** An upper estimate for a character of `ChartText`. */
 export const CHARACTER_WIDTH = 7;
-const LABEL_GAP = 3;
+const LABEL_GAP = 5;
 /** The last label may extend into its card's padding. */
 const MAX_RIGHT_OVERFLOW = 12;
 
@@ -55,7 +55,10 @@ function fitLabels(
   const boxes: LabelBox[] = [];
   for (const {slotIndex, text} of [...labels].reverse()) {
     const width = text.length * characterWidth + LABEL_GAP;
-    const left = Math.min(plot.getX(slotIndex) - width / 2, plot.width + MAX_RIGHT_OVERFLOW - width);
+    const left = Math.min(
+      plot.getX(slotIndex) - width / 2,
+      plot.width + MAX_RIGHT_OVERFLOW - width,
+    );
     if (left + width <= (boxes[0]?.left ?? Infinity)) {
       boxes.unshift({text, left, width});
     }

@@ -3,14 +3,25 @@ import type {Explanation} from '@components/organisms/ExplanationSheet';
 import {containsDay} from '@domain/calendar';
 import {formatYears} from '@domain/season';
 import type {Statistics} from '@domain/statistics/statistics';
-import {getCentsPerBag, getCentsPerKg} from '@domain/statistics/totals';
+import {
+  getCentsPerBag,
+  getCentsPerKg,
+  type Spending,
+} from '@domain/statistics/totals';
+import type {Quantity} from '@domain/stock';
 import {formatPricePerUnit, formatQuantity, type Wording} from './wording';
 
-export interface ExplainedFigure extends Figure {
+interface ExplainedFigure extends Figure {
   explanation: Explanation;
 }
 
-export function mapOverline({period, today}: Statistics, {t}: Wording): string {
+interface SpendingSummary {
+  caption?: string;
+  figures: ExplainedFigure[];
+  note?: string;
+}
+
+function getBurnedLabel({period, today}: Statistics, {t}: Wording): string {
   if (!period) {
     return t('totals.burnedInTotal');
   }
@@ -22,9 +33,18 @@ export function mapOverline({period, today}: Statistics, {t}: Wording): string {
     : t('totals.burnedInSeason', {years: formatYears(period)});
 }
 
-/** Returns the spending that the selected season's totals leave out and its budget includes. */
-export function getPreSeasonCents({period, budget}: Statistics): number {
-  return period?.kind === 'season' ? budget.preSeasonCents : 0;
+/** Returns what was burned, or for a gap that has only purchases, what was bought. */
+export function mapMainQuantity(
+  statistics: Statistics,
+  wording: Wording,
+): Quantity & {label: string} {
+  const {
+    period,
+    totals: {burned, purchased},
+  } = statistics;
+  return period?.kind === 'gap' && burned.bags === 0 && purchased.bags > 0
+    ? {...purchased, label: wording.t('totals.boughtOffSeason')}
+    : {...burned, label: getBurnedLabel(statistics, wording)};
 }
 
 function explainFigure(
@@ -37,32 +57,23 @@ function explainFigure(
   return {...figure, explanation: {...explanation, title, result: figure}};
 }
 
-/** Returns the total cost, the average bag price and the cost per unit of weight. */
-export function mapSpendingFigures(
-  statistics: Statistics,
+/** Returns the cost, the average bag price and the cost per unit of weight. */
+function mapSpendingFigures(
+  purchased: Spending,
+  texts: {costLabel: string; costNote: string; averageNote: string},
   wording: Wording,
 ): ExplainedFigure[] {
   const {t, formatter} = wording;
-  const {purchased} = statistics.totals;
   const unit = formatter.weightUnit;
-  const preSeasonCents = getPreSeasonCents(statistics);
-  const totalCost = {
-    label: t('totals.totalCost'),
+  const cost = {
+    label: texts.costLabel,
     value: formatter.formatMoney(purchased.cents),
   };
   const label = t('totals.bought');
-
-  function addPreSeasonNote(note: string): string {
-    const amount = formatter.formatMoney(preSeasonCents);
-    return preSeasonCents > 0
-      ? `${note} ${t('totals.preSeasonNote', {amount})}`
-      : note;
-  }
-
   return [
-    explainFigure(totalCost, {
+    explainFigure(cost, {
       lines: [{label, value: formatQuantity(purchased, wording)}],
-      footnote: addPreSeasonNote(t('totals.totalCostNote')),
+      footnote: texts.costNote,
     }),
     explainFigure(
       {
@@ -71,11 +82,8 @@ export function mapSpendingFigures(
       },
       {
         title: t('totals.averageBagTitle'),
-        lines: [
-          totalCost,
-          {label, value: formatter.formatBags(purchased.bags)},
-        ],
-        footnote: addPreSeasonNote(t('totals.averageNote')),
+        lines: [cost, {label, value: formatter.formatBags(purchased.bags)}],
+        footnote: texts.averageNote,
       },
     ),
     explainFigure(
@@ -85,14 +93,51 @@ export function mapSpendingFigures(
       },
       {
         title: t('totals.perUnitTitle', {unit}),
-        lines: [
-          totalCost,
-          {label, value: formatter.formatWeight(purchased.grams)},
-        ],
-        footnote: addPreSeasonNote(t('totals.averageNote')),
+        lines: [cost, {label, value: formatter.formatWeight(purchased.grams)}],
+        footnote: texts.averageNote,
       },
     ),
   ];
+}
+
+/** A season whose bags were all bought in the gap before it has no prices of its own, and shows the gap's. */
+export function mapSpending(
+  {totals: {purchased}, preSeasonPurchased}: Statistics,
+  wording: Wording,
+): SpendingSummary {
+  const {t, formatter} = wording;
+  const texts = {
+    costLabel: t('totals.totalCost'),
+    costNote: t('totals.totalCostNote'),
+    averageNote: t('totals.averageNote'),
+  };
+  if (!preSeasonPurchased) {
+    return {figures: mapSpendingFigures(purchased, texts, wording)};
+  }
+  const amount = formatter.formatRoundedMoney(preSeasonPurchased.cents);
+  const preSeasonNote = t('totals.preSeasonNote', {amount});
+  if (purchased.bags > 0) {
+    const costNote = `${texts.costNote} ${preSeasonNote}`;
+    return {
+      figures: mapSpendingFigures(purchased, {...texts, costNote}, wording),
+      note: t('totals.excludesPreSeason', {amount}),
+    };
+  }
+  return {
+    caption: t('totals.boughtPreSeason'),
+    figures: mapSpendingFigures(
+      preSeasonPurchased,
+      {
+        costLabel: t('budget.spent'),
+        costNote: preSeasonNote,
+        averageNote: preSeasonNote,
+      },
+      wording,
+    ),
+    note: t('totals.totalCostInSeason', {
+      amount: formatter.formatMoney(purchased.cents),
+    }),
+  };
 }
 
 export function mapBurnedCost(

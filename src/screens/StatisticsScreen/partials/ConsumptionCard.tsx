@@ -39,6 +39,7 @@ export function ConsumptionCard({
           {period?.kind === 'season' && containsDay(period, today) && (
             <Button
               variant="consumption"
+              icon="fire"
               label={translateStock('addEntry.consumption.label')}
               onPress={() => navigation.navigate('ConsumptionForm')}
             />

@@ -6,7 +6,6 @@ import type {Period} from '@domain/season';
 import type {Statistics} from '@domain/statistics/statistics';
 import type {ReactElement} from 'react';
 import {mapPurchasesChart} from '../mappers/barCharts';
-import {getPreSeasonCents} from '../mappers/totals';
 import {useWording} from '../useWording';
 
 interface PurchasesCardProps {
@@ -20,9 +19,8 @@ export function PurchasesCard({
 }: PurchasesCardProps): ReactElement {
   const wording = useWording();
   const {t, formatter} = wording;
-  const {totals, seasonTotals, budget} = statistics;
+  const {totals, seasonTotals, preSeasonPurchased, budget} = statistics;
   const {bags} = totals.purchased;
-  const preSeasonCents = getPreSeasonCents(statistics);
   return (
     <ChartCard
       testID="purchases-card"
@@ -38,15 +36,15 @@ export function PurchasesCard({
           icon="cart-outline"
           tone="purchase"
           title={t('purchases.emptyTitle')}
-          message={preSeasonCents > 0 ? undefined : t('purchases.emptyMessage')}
+          message={preSeasonPurchased ? undefined : t('purchases.emptyMessage')}
         />
       )}
-      {preSeasonCents > 0 && (
+      {preSeasonPurchased && (
         <Notice
           tone="purchase"
           message={t(
             bags > 0 ? 'purchases.preSeason' : 'purchases.onlyPreSeason',
-            {amount: formatter.formatRoundedMoney(preSeasonCents)},
+            {amount: formatter.formatRoundedMoney(preSeasonPurchased.cents)},
           )}
           onPress={() => onSelectPeriod(budget.gap)}
         />

@@ -1,17 +1,10 @@
 import {Notice} from '@components/molecules/Notice';
-import {getPeriodKey} from '@domain/periods';
 import {formatYears, type Period} from '@domain/season';
 import type {Statistics} from '@domain/statistics/statistics';
-import {Fragment, memo, type ReactElement} from 'react';
+import {memo, useDeferredValue, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BudgetCard} from './BudgetCard';
-import {ConsumptionCard} from './ConsumptionCard';
-import {PeakMonthsCard} from './PeakMonthsCard';
-import {PriceTrendCard} from './PriceTrendCard';
-import {PurchasesCard} from './PurchasesCard';
-import {SupplierCard} from './SupplierCard';
+import {ChartCards} from './ChartCards';
 import {TotalsCard} from './TotalsCard';
-import {YearOverYearCard} from './YearOverYearCard';
 
 interface StatisticsCardsProps {
   statistics: Statistics;
@@ -24,15 +17,13 @@ export const StatisticsCards = memo(function StatisticsCards({
   onSelectPeriod,
 }: StatisticsCardsProps): ReactElement {
   const {t} = useTranslation('statistics');
-  const {period, prices, totals, seasonCurves} = statistics;
-  const latestSeason = seasonCurves[0]?.season;
-  // Households buy in a gap and rarely burn, so its purchases come first.
-  const isGap = period?.kind === 'gap';
-  const consumptionCard = <ConsumptionCard statistics={statistics} />;
+  // The charts take several frames to render, so they follow the totals in an interruptible render.
+  const chartStatistics = useDeferredValue<Statistics | null>(statistics, null);
+  const latestSeason = statistics.seasonCurves[0]?.season;
   return (
     <>
       <TotalsCard statistics={statistics} />
-      {totals.burned.grams === 0 && latestSeason && (
+      {statistics.totals.burned.grams === 0 && latestSeason && (
         <Notice
           tone="consumption"
           icon="history"
@@ -40,21 +31,11 @@ export const StatisticsCards = memo(function StatisticsCards({
           onPress={() => onSelectPeriod(latestSeason)}
         />
       )}
-      {/* The key clears each chart's tapped month when the period changes. */}
-      <Fragment key={period && getPeriodKey(period)}>
-        {!isGap && consumptionCard}
-        <PurchasesCard
-          statistics={statistics}
+      {chartStatistics && (
+        <ChartCards
+          statistics={chartStatistics}
           onSelectPeriod={onSelectPeriod}
         />
-        {isGap && consumptionCard}
-      </Fragment>
-      <BudgetCard statistics={statistics} />
-      <YearOverYearCard statistics={statistics} />
-      <PeakMonthsCard statistics={statistics} />
-      <PriceTrendCard prices={prices} />
-      {prices.suppliers.length > 0 && (
-        <SupplierCard suppliers={prices.suppliers} />
       )}
     </>
   );

@@ -1,18 +1,13 @@
+import {Divider} from '@components/atoms/Divider';
 import {Icon} from '@components/atoms/Icon';
 import {Text} from '@components/atoms/Text';
 import {Touchable} from '@components/atoms/Touchable';
 import {HeroCard} from '@components/organisms/HeroCard';
 import type {Statistics} from '@domain/statistics/statistics';
-import {RADII, SIZES, SPACING} from '@theme/metrics';
-import {useTheme} from '@theme/useTheme';
+import {SIZES, SPACING} from '@theme/metrics';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  getPreSeasonCents,
-  mapBurnedCost,
-  mapOverline,
-  mapSpendingFigures,
-} from '../mappers/totals';
+import {mapBurnedCost, mapMainQuantity, mapSpending} from '../mappers/totals';
 import {useWording} from '../useWording';
 import {useShowExplanation} from './ExplanationProvider';
 
@@ -21,42 +16,46 @@ export function TotalsCard({
 }: {
   statistics: Statistics;
 }): ReactElement {
-  const {colors} = useTheme();
   const wording = useWording();
   const showExplanation = useShowExplanation();
-  const {t, formatter} = wording;
-  const {burned} = statistics.totals;
+  const {formatter} = wording;
+  const quantity = mapMainQuantity(statistics, wording);
+  const spending = mapSpending(statistics, wording);
   const burnedCost = mapBurnedCost(statistics, wording);
-  const preSeasonCents = getPreSeasonCents(statistics);
   return (
     <HeroCard
       testID="totals-card"
-      overline={mapOverline(statistics, wording)}
-      value={formatter.formatWeightValue(burned.grams)}
+      overline={quantity.label}
+      value={formatter.formatWeightValue(quantity.grams)}
       unit={formatter.weightUnit}
-      aside={formatter.formatBags(burned.bags)}
-      figures={mapSpendingFigures(statistics, wording).map(
-        ({explanation, ...figure}) => ({
-          ...figure,
-          onPress: () => showExplanation(explanation),
-        }),
-      )}>
-      {preSeasonCents > 0 && (
+      aside={formatter.formatBags(quantity.bags)}
+      figuresCaption={spending.caption}
+      figures={spending.figures.map(({explanation, ...figure}) => ({
+        ...figure,
+        onPress: () => showExplanation(explanation),
+      }))}>
+      {spending.note && (
         <Text variant="caption" color="heroSecondaryText" style={styles.note}>
-          {t('totals.excludesPreSeason', {
-            amount: formatter.formatRoundedMoney(preSeasonCents),
-          })}
+          {spending.note}
         </Text>
       )}
+      <Divider color="heroOverlay" />
       <Touchable
         aria-label={`${burnedCost.label}, ${burnedCost.value}`}
         onPress={() => showExplanation(burnedCost.explanation)}
-        style={[styles.row, {backgroundColor: colors.accentOverlay}]}>
+        style={styles.row}>
         <View style={styles.labelRow}>
-          <Text variant="caption" color="accent" style={styles.label}>
+          <Text
+            variant="caption"
+            color="heroSecondaryText"
+            style={styles.label}>
             {burnedCost.label}
           </Text>
-          <Icon name="information-outline" size={13} color="accent" />
+          <Icon
+            name="information-outline"
+            size={13}
+            color="heroSecondaryText"
+          />
         </View>
         <Text variant="button" color="onHero">
           {burnedCost.value}
@@ -76,10 +75,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.small,
     minHeight: SIZES.touchTarget,
-    marginHorizontal: -SPACING.small,
-    marginBottom: -SPACING.tiny,
-    padding: SPACING.small,
-    borderRadius: RADII.tile,
+    marginVertical: -SPACING.small,
+    paddingVertical: SPACING.small,
   },
   labelRow: {
     flexDirection: 'row',
