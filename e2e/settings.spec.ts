@@ -64,7 +64,7 @@ test('an old entry keeps its weight after the weight of its bag type changes', a
   await openTab(page, 'Settings');
   await pressButtons(page, /^Bag types/, /^Standard/);
   await selectOption(page, '10 kg');
-  await pressButtons(page, 'Save', 'Change the weight anyway');
+  await pressButtons(page, 'Save', 'Change weight anyway');
   await expect(
     page.getByRole('button', {name: /^Standard, 10 kg/}),
   ).toBeVisible();

@@ -27,9 +27,7 @@ interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 const COLORS_BY_VARIANT = {...FILLS, secondary: TINTS.neutral};
@@ -43,9 +41,7 @@ export function Button({
   trailingIcon,
   isBusy = false,
   isDisabled = false,
-  accessibilityLabel = label,
   style,
-  testID,
 }: ButtonProps): ReactElement {
   const {colors} = useTheme();
   const fill = variant === 'text' ? null : COLORS_BY_VARIANT[variant];
@@ -53,11 +49,10 @@ export function Button({
   const iconSize = fill ? 22 : 18;
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      testID={testID}
       style={[
         styles.button,
         fill && [styles.filled, {backgroundColor: colors[fill.background]}],

@@ -38,6 +38,9 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      // Both avoid a last line of one word.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

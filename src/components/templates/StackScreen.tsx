@@ -1,5 +1,5 @@
 import {SIZES, SPACING} from '@theme/metrics';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../atoms/IconButton';
@@ -11,14 +11,11 @@ import {screenStyles} from './screenStyles';
 interface StackScreenProps extends FormBodyProps {
   title: string;
   onBack: () => void;
-  /** Beside the title; usually an `IconButton`. */
-  trailing?: ReactNode;
 }
 
 export function StackScreen({
   title,
   onBack,
-  trailing,
   ...bodyProps
 }: StackScreenProps): ReactElement {
   const {t} = useTranslation();
@@ -34,7 +31,6 @@ export function StackScreen({
         <Text role="heading" variant="heading" style={screenStyles.fill}>
           {title}
         </Text>
-        {trailing}
       </View>
       <FormBody {...bodyProps} />
     </ScreenFrame>

@@ -1,6 +1,6 @@
 import {SIZES, SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
-import type {ReactElement, ReactNode, Ref} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Text} from '../atoms/Text';
@@ -21,7 +21,6 @@ interface TabScreenProps {
   floatingButton?: ReactNode;
   /** False for a child that scrolls by itself. The child then applies the gutter, or `LIST_CONTENT_STYLE`. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -42,7 +41,6 @@ export function TabScreen({
   refresh,
   floatingButton,
   isScrollable = true,
-  scrollRef,
   children,
 }: TabScreenProps): ReactElement {
   const {colors} = useTheme();
@@ -69,7 +67,6 @@ export function TabScreen({
     <ScreenFrame>
       {isScrollable ? (
         <ScrollView
-          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={
             refresh && (
@@ -110,6 +107,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.gap,
+    rowGap: SPACING.tiny,
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.tiny,
   },

@@ -82,7 +82,7 @@ test('with stock, a new weight can become a new bag type', async () => {
 test('with stock, the weight can be changed anyway, and entries keep theirs', async () => {
   const services = await changeWeightWithStock();
 
-  await pressButton('Change the weight anyway');
+  await pressButton('Change weight anyway');
   await screen.findByText('“Standard” saved');
 
   expect(await loadHousehold(services)).toMatchObject({

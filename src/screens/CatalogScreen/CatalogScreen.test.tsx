@@ -34,5 +34,5 @@ test('says what to do when other phones have archived every location', async () 
 
   await openSettings('Locations, 0');
 
-  expect(screen.getByText(/^No active location/)).toBeVisible();
+  expect(screen.getByText(/^Restore or add a location/)).toBeVisible();
 });

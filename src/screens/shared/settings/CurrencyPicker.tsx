@@ -126,6 +126,7 @@ const styles = StyleSheet.create({
   search: {paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap},
   list: {
     flex: 1,
+    marginHorizontal: SPACING.gutter,
     overflow: 'hidden',
     borderTopLeftRadius: RADII.hero,
     borderTopRightRadius: RADII.hero,
