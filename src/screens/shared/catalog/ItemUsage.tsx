@@ -41,7 +41,8 @@ export function ItemUsage({item, guard}: ItemUsageProps): ReactElement {
       <Card>
         <FigureRow
           label={t('catalog.inStock')}
-          value={`${formatter.formatBags(bags)} · ${formatter.formatWeight(grams)}`}
+          detail={formatter.formatWeight(grams)}
+          value={formatter.formatBags(bags)}
         />
         <FigureRow
           label={t('catalog.entryCount')}
