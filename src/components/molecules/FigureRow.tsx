@@ -14,7 +14,7 @@ interface FigureRowProps extends Figure {
   size?: 'compact' | 'regular' | 'result';
 }
 
-const MIN_LABEL_WIDTH = 110;
+const MIN_LABEL_WIDTH = 100;
 
 const TEXT_PROPS_BY_SIZE = {
   compact: {

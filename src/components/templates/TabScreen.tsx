@@ -1,4 +1,5 @@
 import {SIZES, SPACING} from '@theme/metrics';
+import {MAX_FONT_SCALES} from '@theme/typography';
 import {useTheme} from '@theme/useTheme';
 import type {ReactElement, ReactNode} from 'react';
 import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
@@ -11,6 +12,7 @@ import {screenStyles} from './screenStyles';
 
 interface TabScreenProps {
   title: string;
+  /** Stays on one line, because an email address cannot wrap between words. */
   subtitle?: string;
   /** Beside the title. */
   trailing?: ReactNode;
@@ -55,7 +57,15 @@ export function TabScreen({
           <Text role="heading" variant="title">
             {title}
           </Text>
-          {subtitle ? <Text color="secondaryText">{subtitle}</Text> : null}
+          {subtitle ? (
+            <Text
+              color="secondaryText"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALES.title}>
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
         {trailing}
       </View>
