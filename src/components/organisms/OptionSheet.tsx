@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {RadioRow} from '../molecules/RadioRow';
 import type {OverlayControls} from './Overlay';
@@ -19,6 +19,7 @@ export interface SingleChoice<Value> {
 
 interface OptionSheetProps<Value> extends OverlayControls, SingleChoice<Value> {
   title: string;
+  footer?: ReactNode;
 }
 
 /** A single choice. Selecting an option calls `onChange` and closes the sheet. */

@@ -12,12 +12,15 @@ import {useSheetMotion} from './useSheetMotion';
 
 interface SheetProps extends OverlayControls {
   title: string;
+  /** Buttons that stay visible under the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A component of its own, so that a closed sheet creates no animation or gesture. */
 function SheetPanel({
   title,
+  footer,
   isVisible,
   onClose,
   children,
@@ -58,6 +61,7 @@ function SheetPanel({
         contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
+      {footer ? <View style={styles.content}>{footer}</View> : null}
     </Animated.View>
   );
 }
