@@ -35,11 +35,13 @@ const LOCATION =
   /location|storage|\b(place|where|from|lieu|ort|sitio|luogo|posto|lugar)\b|emplacement|endroit|stockage|lager|standort|deposito|magazzino|ubica[cz]ion|posizione|almacen/;
 const DESTINATION = /^(to|vers|nach)\b|destin|arriv(ee|o)|ziel/;
 const SUPPLIER =
-  /supplier|vendor|seller|\b(shop|store|bought from)\b|fournisseur|vendeur|magasin|lieferant|ha(e)?ndler|anbieter|fornitore|venditore|negozio|proveedor|vendedor|tienda/;
+  /supplier|vendor|seller|\b(shop|store|bought from|delivered by|livre par)\b|fournisseur|vendeur|magasin|lieferant|ha(e)?ndler|anbieter|fornitore|venditore|negozio|proveedor|vendedor|tienda/;
 const NOTE =
   /\bnot(es?|as?|iz|izen)\b|comm?ent|remar[kq]|\bmemo|descri|observa|osserva|bemerk|kommentar|anmerk/;
 const QUANTITY =
   /quantit|cantidad|anzahl|menge|nombre|number|numero|\b(qty|qte|q ?ta|cant|anz|nbre?|nb|count|stk|stuck|units|unidades|pezzi)\b/;
+const DURATION =
+  /week|hours|semaine|heures|woche|stunden|settiman|\bore\b|semana|horas/;
 const STOCK = /stock/;
 
 /**
@@ -88,6 +90,7 @@ const RULES: [patterns: RegExp[], roles: ColumnRole[]][] = [
   [[WEIGHT, BAG_WORDS], ['bagWeight']],
   [[WEIGHT], ['totalWeight', 'bagWeight']],
   [[BAG_WORDS], ['bags']],
+  [[DURATION], []],
   [[QUANTITY], ['bags']],
   [[/^amount$/], ['bags', 'totalPrice']],
   [[TOTAL], ['totalPrice']],

@@ -13,7 +13,7 @@ export const PURCHASE_WORDS =
   /purchas|bought|\bbuy|deliver|receiv|\badded|restock|^(stock |bags )?in$|achat|achet|livr(aison|es?\b)|entree|kauf|liefer(ung|menge)|geliefert|zugang|eingang|acquist|compra|consegna|\bcaric|entrat|entrada|entrega/;
 
 export const CONSUMPTION_WORDS =
-  /consum|\bburn|\buse[ds]?\b|usage|^(stock |bags )?out$|\bconso|brul|utilis|sortie|verbra|verheiz|abgang|ausgang|entnahme|bruciat|\busat|utiliz|scaric|uscit|quemad|\busad|\buso\b|\bgast(o|ad[oa]s?)\b|salida/;
+  /consum|\bburn|\buse[ds]?\b|usage|^(stock |bags )?out$|\bconso|brul|utilis|sortie|verbra|(ver|ge)heiz|abgang|ausgang|entnahme|bruciat|\busat|utiliz|scaric|uscit|quemad|\busad|\buso\b|\bgast(o|ad[oa]s?)\b|salida/;
 
 /** Corrections come first, because "opening stock bought earlier" is no purchase. */
 const KIND_WORDS: [EntryKind, RegExp][] = [

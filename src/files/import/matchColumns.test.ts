@@ -58,7 +58,14 @@ const NAMES_BY_ROLE = {
   location: ['Storage', 'Lieu de stockage', 'Lagerort', 'Luogo', 'Ubicación'],
   bagType: ['Brand', 'Type de granulés', 'Sorte', 'Marca'],
   bagWeight: ['kg per bag', 'Poids/sac', 'Sackgewicht'],
-  supplier: ['Shop', 'Vendeur', 'Händler', 'Fornitore', 'Proveedor'],
+  supplier: [
+    'Shop',
+    'Delivered by',
+    'Vendeur',
+    'Händler',
+    'Fornitore',
+    'Proveedor',
+  ],
   note: ['Comments', 'Remarque', 'Bemerkung', 'Observaciones'],
 };
 
@@ -82,6 +89,7 @@ it.each([
   'Invoice number',
   'N° de facture',
   'Number of days',
+  'Week number',
   'Nb palettes',
   'Sacos por palet',
   'Menge (t)',
@@ -194,6 +202,13 @@ it('names a second column of burned bags as ignored, but not their weight', asyn
   expect(listIgnoredBagColumns(sheet, matchColumns(sheet))).toEqual([
     'Used downstairs',
   ]);
+});
+
+it('prefers a column that names bags to an earlier "Number"', async () => {
+  expect(await matchCsv('Numero;Data;Sacchi\n1;20/09/2026;66')).toEqual({
+    date: 1,
+    bags: 2,
+  });
 });
 
 it('moves a role from one column to another', () => {

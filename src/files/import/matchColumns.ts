@@ -10,11 +10,19 @@ interface Column {
   index: number;
   /** The roles that its name allows. */
   roles: ColumnRole[];
-  hasWeightUnit: boolean;
+  priority: number;
 }
 
 function hasWeightUnit(name: string): boolean {
   return ['kg', 'lb'].includes(listUnits(name)[0] ?? '');
+}
+
+/** For one role, "Bags" is surer than "Number", and both are more exact than "Quantity (kg)". */
+function getPriority(name: string): number {
+  if (hasWeightUnit(name)) {
+    return 0;
+  }
+  return listUnits(name).includes('bags') ? 2 : 1;
 }
 
 /** Names the columns that count bags but have no role, such as a second stove's. */
@@ -43,13 +51,14 @@ function findDateColumn(sheet: Sheet, columns: Column[]): Column | undefined {
 }
 
 function matchClearColumns(sheet: Sheet, columns: Column[]): ColumnMapping {
-  const clearColumns = columns.filter(({roles}) => roles.length === 1);
+  const clearColumns = columns
+    .filter(({roles}) => roles.length === 1)
+    .sort(
+      (first, second) =>
+        second.priority - first.priority || first.index - second.index,
+    );
   const mapping: ColumnMapping = {};
-  // Of "Burned (kg)" and "Burned (bags)", the bags are exact.
-  for (const {index, roles} of [
-    ...clearColumns.filter(column => !column.hasWeightUnit),
-    ...clearColumns.filter(column => column.hasWeightUnit),
-  ]) {
+  for (const {index, roles} of clearColumns) {
     mapping[roles[0] as ColumnRole] ??= index;
   }
   const {totalPrice} = mapping;
@@ -97,7 +106,7 @@ export function matchColumns(sheet: Sheet): ColumnMapping {
   const allColumns = sheet.header.map((name, index) => ({
     index,
     roles: listHeaderRoles(name),
-    hasWeightUnit: hasWeightUnit(name),
+    priority: getPriority(name),
   }));
   const dateColumn = findDateColumn(sheet, allColumns);
   const columns = allColumns.filter(

@@ -5,7 +5,8 @@ import {buildPurchase, CELLAR, GARAGE} from '@dev/testing/recordBuilders';
 import {renderApp} from '@dev/testing/renderApp';
 import {openSettings} from '@dev/testing/settingsSteps';
 import type {StoredRecord} from '@domain/records';
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {yieldToInterface} from '@files/yieldToInterface';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {ImportScreen} from './ImportScreen';
 
 const SHEET = [
@@ -27,8 +28,19 @@ async function pickFile(content: string, records?: StoredRecord[]) {
   return services;
 }
 
+/** Saving and undoing start on a timer, and their navigation guard updates the navigator. */
+async function runWriteTask(buttonName: string | RegExp, pressCount = 1) {
+  const button = await screen.findByRole('button', {name: buttonName});
+  await act(async () => {
+    for (let count = 0; count < pressCount; count++) {
+      fireEvent.press(button);
+    }
+    await yieldToInterface();
+  });
+}
+
 async function confirmImport(services: FakeServices) {
-  await pressButton(/^Import \d/);
+  await runWriteTask(/^Import \d/);
   await screen.findByText(/imported$/);
   return loadHousehold(services);
 }
@@ -124,11 +136,7 @@ describe('confirming', () => {
 
   it('imports once after a double tap', async () => {
     const services = await pickFile(SHEET);
-    const button = await screen.findByRole('button', {
-      name: 'Import 2 entries',
-    });
-    fireEvent.press(button);
-    fireEvent.press(button);
+    await runWriteTask('Import 2 entries', 2);
     await screen.findByText('2 entries imported');
 
     expect((await loadHousehold(services)).entries).toHaveLength(2);
@@ -137,7 +145,7 @@ describe('confirming', () => {
   it('removes the entries, the location and the bag type on Undo', async () => {
     const services = await pickFile(SHEET);
     await confirmImport(services);
-    await pressButton('Undo import');
+    await runWriteTask('Undo import');
     await screen.findByText('Import 2 entries');
 
     expect(await loadHousehold(services)).toMatchObject({
@@ -150,7 +158,7 @@ describe('confirming', () => {
   it('shows a failed write', async () => {
     const services = await pickFile(SHEET);
     services.keyValueStorage.writeError = new Error('Disk full');
-    await pressButton('Import 2 entries');
+    await runWriteTask('Import 2 entries');
     await screen.findByText('2 entries imported');
 
     const result = within(screen.UNSAFE_getByType(ImportScreen));

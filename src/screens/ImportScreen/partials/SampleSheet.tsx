@@ -5,27 +5,33 @@ import {useAppSelector} from '@store/hooks';
 import {selectToday} from '@store/householdSelectors';
 import {RADII, SHADOWS, SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
-import {Fragment, type ComponentProps, type ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-interface SampleRowProps extends ComponentProps<typeof Text> {
+/** Keeps the height of a line. */
+const EMPTY_CELL = '\u00A0';
+
+interface SampleColumnProps {
+  name: string;
   cells: string[];
+  align?: 'right';
 }
 
-function SampleRow({cells, ...textProps}: SampleRowProps): ReactElement {
+function SampleColumn({name, cells, align}: SampleColumnProps): ReactElement {
+  const textProps = {align, maxFontSizeMultiplier: 1, style: styles.cell};
   return (
-    <View style={styles.row}>
+    <View style={styles.column}>
+      <Text {...textProps} variant="footnote" color="accent">
+        {name}
+      </Text>
       {cells.map((cell, index) => (
-        <Text
-          key={index}
-          {...textProps}
-          isTabular
-          align={index > 0 ? 'right' : undefined}
-          maxFontSizeMultiplier={1}
-          style={index > 0 ? styles.cell : styles.dateCell}>
-          {cell}
-        </Text>
+        <Fragment key={index}>
+          <Divider color="heroOverlay" />
+          <Text {...textProps} variant="label" color="onHero">
+            {cell}
+          </Text>
+        </Fragment>
       ))}
     </View>
   );
@@ -37,42 +43,39 @@ export function SampleSheet(): ReactElement {
   const {colors} = useTheme();
   const today = useAppSelector(selectToday);
   const {formatDayWithYear, formatNumber, formatRoundedMoney} = useFormatter();
-  const header = [
-    t('columns.date'),
-    t('intro.sampleBought'),
-    t('intro.sampleBurned'),
-    t('intro.samplePrice'),
-  ];
-  const rows = [
-    [formatNumber(66), '', formatRoundedMoney(46_200)],
-    ['', formatNumber(2), ''],
-    ['', formatNumber(3.5), ''],
-  ];
   return (
     <View aria-hidden style={[styles.card, {backgroundColor: colors.hero}]}>
-      <SampleRow cells={header} variant="footnote" color="accent" />
-      {rows.map((cells, index) => (
-        <Fragment key={index}>
-          <Divider color="heroOverlay" />
-          <SampleRow
-            cells={[formatDayWithYear(today - rows.length + index), ...cells]}
-            variant="label"
-            color="onHero"
-          />
-        </Fragment>
-      ))}
+      <SampleColumn
+        name={t('columns.date')}
+        cells={[today - 2, today - 1, today].map(day => formatDayWithYear(day))}
+      />
+      <SampleColumn
+        align="right"
+        name={t('intro.sampleBought')}
+        cells={[formatNumber(66), EMPTY_CELL, EMPTY_CELL]}
+      />
+      <SampleColumn
+        align="right"
+        name={t('intro.sampleBurned')}
+        cells={[EMPTY_CELL, formatNumber(2), formatNumber(1.5)]}
+      />
+      <SampleColumn
+        align="right"
+        name={t('intro.samplePrice')}
+        cells={[formatRoundedMoney(46_200), EMPTY_CELL, EMPTY_CELL]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    paddingHorizontal: SPACING.large,
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.small,
     borderRadius: RADII.hero,
     boxShadow: SHADOWS.hero,
   },
-  row: {flexDirection: 'row', paddingVertical: SPACING.gap},
-  dateCell: {flex: 1.75},
-  cell: {flex: 1},
+  column: {flexGrow: 1},
+  cell: {paddingVertical: SPACING.gap},
 });
