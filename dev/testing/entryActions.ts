@@ -35,9 +35,13 @@ export async function pickDate(rowName: RegExp, date: Date): Promise<void> {
   );
 }
 
-export async function openHistory(): Promise<void> {
-  await pressByRole('tab', 'History');
+export async function openTab(name: string): Promise<void> {
+  await pressByRole('tab', name);
   await waitForTabTransition();
+}
+
+export function openHistory(): Promise<void> {
+  return openTab('History');
 }
 
 /** `name` is an item of the floating button's menu. */

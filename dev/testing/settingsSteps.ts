@@ -1,22 +1,10 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
-}
-
-export async function selectOption(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('radio', {name}));
-}
-
-export async function typeText(label: string, text: string): Promise<void> {
-  await fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
+import {openTab, pressButton} from './entryActions';
 
 /** Opens the Settings tab, then presses the buttons with `names` in order. */
 export async function openSettings(
   ...names: (string | RegExp)[]
 ): Promise<void> {
-  await fireEventAsync.press(screen.getByRole('tab', {name: 'Settings'}));
+  await openTab('Settings');
   for (const name of names) {
     await pressButton(name);
   }

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {pressButton, selectRadio, typeText} from '@dev/testing/entryActions';
 import {loadHousehold} from '@dev/testing/loadHousehold';
 import {
   buildBagType,
@@ -6,12 +7,7 @@ import {
   buildPurchase,
 } from '@dev/testing/recordBuilders';
 import {renderApp} from '@dev/testing/renderApp';
-import {
-  openSettings,
-  pressButton,
-  selectOption,
-  typeText,
-} from '@dev/testing/settingsSteps';
+import {openSettings} from '@dev/testing/settingsSteps';
 
 async function saveAndLoadBagTypes(services) {
   await pressButton('Save');
@@ -24,7 +20,7 @@ async function changeWeightWithStock() {
     records: [buildPurchase('2027-01-04', {bags: 12})],
   });
   await openSettings(/^Bag types/, /^Standard/);
-  await selectOption('10 kg');
+  await selectRadio('10 kg');
   await pressButton('Save');
   return services;
 }
@@ -34,7 +30,7 @@ test('the 40 lb preset is converted to kilograms', async () => {
   await openSettings(/^Bag types/, 'Add bag type');
 
   await typeText('Name', 'Import');
-  await selectOption('40 lb');
+  await selectRadio('40 lb');
 
   expect((await saveAndLoadBagTypes(services))[1]).toMatchObject({
     name: 'Import',

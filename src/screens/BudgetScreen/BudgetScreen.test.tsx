@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import {pressButton, typeText} from '@dev/testing/entryActions';
 import {loadHousehold} from '@dev/testing/loadHousehold';
 import {buildProfile, buildPurchase} from '@dev/testing/recordBuilders';
 import {renderApp} from '@dev/testing/renderApp';
-import {openSettings, pressButton, typeText} from '@dev/testing/settingsSteps';
+import {openSettings} from '@dev/testing/settingsSteps';
 
 test('saves a budget with grouped digits and a decimal comma', async () => {
   await renderApp();

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import {pressButton} from '@dev/testing/entryActions';
 import {loadHousehold} from '@dev/testing/loadHousehold';
 import {buildPurchase, CELLAR, GARAGE} from '@dev/testing/recordBuilders';
 import {renderApp} from '@dev/testing/renderApp';
-import {openSettings, pressButton} from '@dev/testing/settingsSteps';
+import {openSettings} from '@dev/testing/settingsSteps';
 
 test('a bag type shows its weight and its stock', async () => {
   await renderApp({records: [buildPurchase('2027-01-04', {bags: 66})]});

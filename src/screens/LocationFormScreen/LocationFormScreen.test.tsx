@@ -4,10 +4,11 @@ import {
   fireEventAsync,
   screen,
 } from '@testing-library/react-native';
+import {pressButton, typeText} from '@dev/testing/entryActions';
 import {loadHousehold} from '@dev/testing/loadHousehold';
 import {buildPurchase, CELLAR, GARAGE} from '@dev/testing/recordBuilders';
 import {renderApp} from '@dev/testing/renderApp';
-import {openSettings, pressButton, typeText} from '@dev/testing/settingsSteps';
+import {openSettings} from '@dev/testing/settingsSteps';
 
 const STOCKED_RECORDS = [
   GARAGE,

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {pressButton, selectRadio, typeText} from '@dev/testing/entryActions';
 import {loadHousehold} from '@dev/testing/loadHousehold';
 import {buildProfile} from '@dev/testing/recordBuilders';
 import {launchApp, renderApp} from '@dev/testing/renderApp';
-import {pressButton, selectOption, typeText} from '@dev/testing/settingsSteps';
 
 const records = [buildProfile({onboardingDone: false})];
 
@@ -25,7 +25,7 @@ test('saves the answers of all three steps', async () => {
   await pressButton('Cellar');
   await continueToStep(3);
   await pressButton('Starts in, October');
-  await selectOption('September');
+  await selectRadio('September');
   await typeText('Annual budget', '1200');
   await finishOnboarding();
 
@@ -62,7 +62,7 @@ test('skipping creates the defaults in the language of the profile', async () =>
 test('the 40 lb preset makes pounds the unit', async () => {
   const services = await renderApp({records});
 
-  await selectOption('40 lb');
+  await selectRadio('40 lb');
   expect(screen.getByLabelText('Weight of one bag')).toHaveDisplayValue('40');
   await continueToStep(2);
   await continueToStep(3);
@@ -80,7 +80,7 @@ test('the currency can be changed beside the budget', async () => {
   await continueToStep(3);
 
   await pressButton('Currency, EUR');
-  await selectOption('Swiss franc, CHF');
+  await selectRadio('Swiss franc, CHF');
   await finishOnboarding();
 
   expect((await loadHousehold(services)).profile?.currency).toBe('CHF');

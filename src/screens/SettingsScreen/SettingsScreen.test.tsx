@@ -1,11 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {pressButton, selectRadio, typeText} from '@dev/testing/entryActions';
 import {renderApp} from '@dev/testing/renderApp';
-import {
-  openSettings,
-  pressButton,
-  selectOption,
-  typeText,
-} from '@dev/testing/settingsSteps';
+import {openSettings} from '@dev/testing/settingsSteps';
 import {version} from '../../../package.json';
 
 beforeEach(() => renderApp());
@@ -32,7 +28,7 @@ test.each([
 test('a language applies at once', async () => {
   await openSettings('Language, English');
 
-  await selectOption('Français');
+  await selectRadio('Français');
 
   expect(
     await screen.findByRole('button', {name: 'Saison, Oct – Avr'}),
@@ -42,7 +38,7 @@ test('a language applies at once', async () => {
 test('pounds apply to bag weights', async () => {
   await openSettings('Weight unit, Kilograms');
 
-  await selectOption('Pounds');
+  await selectRadio('Pounds');
   await pressButton(/^Bag types/);
 
   expect(
@@ -53,7 +49,7 @@ test('pounds apply to bag weights', async () => {
 test('the season screen previews the months, and Save applies them', async () => {
   await openSettings('Season, Oct – Apr', 'Ends in, April');
 
-  await selectOption('May');
+  await selectRadio('May');
   expect(
     await screen.findByRole('img', {name: 'Season, 8 months'}),
   ).toBeVisible();
@@ -68,7 +64,7 @@ test('a currency can be found by name and chosen', async () => {
   await openSettings('Currency, EUR');
 
   await typeText('Search by name or code', 'czech');
-  await selectOption('Czech koruna, CZK');
+  await selectRadio('Czech koruna, CZK');
 
   expect(
     await screen.findByRole('button', {name: 'Currency, CZK'}),

@@ -1,4 +1,5 @@
 import {buildDemoHousehold} from '@dev/demo/household';
+import {pressButton, selectRadio} from '@dev/testing/entryActions';
 import {
   buildAdjustment,
   buildConsumption,
@@ -8,7 +9,6 @@ import {
   CELLAR,
   GARAGE,
 } from '@dev/testing/recordBuilders';
-import {pressButton, selectOption} from '@dev/testing/settingsSteps';
 import {
   JULY_PURCHASE,
   listButtonLabels,
@@ -21,7 +21,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 async function selectPeriod(name: string | RegExp) {
   await pressButton(/^Period:/);
-  await selectOption(name);
+  await selectRadio(name);
 }
 
 describe('empty states', () => {
@@ -166,7 +166,7 @@ describe('periods', () => {
     openTab('Settings');
     await pressButton(/^Season,/);
     await pressButton(/^Starts in/);
-    await selectOption('September');
+    await selectRadio('September');
     await pressButton('Save');
     fireEvent.press(await screen.findByRole('tab', {name: 'Statistics'}));
 

@@ -1,8 +1,8 @@
+import {pressButton} from '@dev/testing/entryActions';
 import {
   buildDailyConsumptions,
   buildProfile,
 } from '@dev/testing/recordBuilders';
-import {pressButton} from '@dev/testing/settingsSteps';
 import {
   JULY_PURCHASE,
   openStatistics,
