@@ -105,9 +105,7 @@ test('pounds apply to Stock', async ({openApp}) => {
   await selectOption(page, 'Pounds');
   await openTab(page, 'Stock');
 
-  await expect(page.getByTestId('stock-total')).toContainText(
-    /2,18(2\.6|3) lb/,
-  );
+  await expect(page.getByTestId('stock-total')).toContainText('2,182.6 lb');
 });
 
 test('a currency changes the symbol and not the amount', async ({openApp}) => {
