@@ -4,7 +4,9 @@ import {CHARACTER_WIDTH, createPlot, layOutLabels, listTapAreas} from './plot';
 /** The plot's width on a phone that is 320 points wide. */
 const SMALL_WIDTH = 210;
 const SCALE = createAxisScale([600]);
-const MONTH_NAMES = 'Oct Nov Dec Jan Feb Mar Apr May Jun Jul Aug Sep'.split(' ');
+const MONTH_NAMES = 'Oct Nov Dec Jan Feb Mar Apr May Jun Jul Aug Sep'.split(
+  ' ',
+);
 
 function listTexts(texts: string[], getNarrowText: (text: string) => string) {
   const labels = texts.map((text, slotIndex) => ({
@@ -23,12 +25,23 @@ describe('layOutLabels', () => {
   });
 
   it('shortens twelve months to their initials and omits none', () => {
-    expect(listTexts(MONTH_NAMES, name => name[0]!).join('')).toBe('ONDJFMAMJJAS');
+    expect(listTexts(MONTH_NAMES, name => name[0]!).join('')).toBe(
+      'ONDJFMAMJJAS',
+    );
   });
 
   it('labels every second of ten seasons, including the latest', () => {
-    const seasons = Array.from({length: 10}, (_, index) => `${2017 + index}–${18 + index}`);
-    expect(listTexts(seasons, season => season.slice(2))).toEqual(['18–19', '20–21', '22–23', '24–25', '26–27']);
+    const seasons = Array.from(
+      {length: 10},
+      (_, index) => `${2017 + index}–${18 + index}`,
+    );
+    expect(listTexts(seasons, season => season.slice(2))).toEqual([
+      '18–19',
+      '20–21',
+      '22–23',
+      '24–25',
+      '26–27',
+    ]);
   });
 });
 
