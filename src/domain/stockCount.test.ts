@@ -26,7 +26,12 @@ describe('suggestFirstBurnDay', () => {
     months = DEFAULT_SEASON_MONTHS,
   ) {
     return formatIsoDate(
-      suggestFirstBurnDay(entries, locationId, TODAY, months),
+      suggestFirstBurnDay(
+        entries,
+        {locationId, bagTypeId: STANDARD_BAG.id},
+        TODAY,
+        months,
+      ),
     );
   }
 

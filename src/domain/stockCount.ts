@@ -1,5 +1,5 @@
 import {getLocalDate, getLocalDay, type Day} from './calendar';
-import {listLocationIds} from './entries';
+import {filterByKind, listLocationIds} from './entries';
 import {NUMBER_LIMITS} from './limits';
 import type {AdjustmentFields, ConsumptionFields, Entry} from './records';
 import {getGapBefore, getPeriod, type SeasonMonths} from './season';
@@ -20,18 +20,22 @@ interface StockCount extends HoldingKey {
 /**
  * Returns the day after the location's last consumption, else the day of its
  * first entry. A summer without consumption is skipped, since the stove was off.
+ * What was logged today for another bag type is ignored, since it may be part of the same count.
  */
 export function suggestFirstBurnDay(
   entries: readonly Entry[],
-  locationId: string,
+  {locationId, bagTypeId}: HoldingKey,
   today: Day,
   months: SeasonMonths,
 ): Day {
   const localEntries = entries.filter(entry =>
     listLocationIds(entry).includes(locationId),
   );
-  const lastConsumption = localEntries
-    .filter(entry => entry.kind === 'consumption')
+  const startOfToday = getLocalDate(today).toISOString();
+  const lastConsumption = filterByKind(localEntries, 'consumption')
+    .filter(
+      entry => entry.bagTypeId === bagTypeId || entry.createdAt < startOfToday,
+    )
     .at(-1);
   const firstDay = lastConsumption
     ? lastConsumption.day + 1

@@ -103,6 +103,24 @@ it('starts from the records of the selected location', async () => {
   expect(screen.getByLabelText('Bags in Cellar now')).toHaveDisplayValue('0');
 });
 
+it('spreads a second bag type over the same days as the first', async () => {
+  const oakBag = buildBagType({name: 'Oak'});
+  await renderApp({
+    records: [
+      STANDARD_BAG,
+      oakBag,
+      ...ENTRIES,
+      buildPurchase('2026-11-01', {bagTypeId: oakBag.id, bags: 10}),
+    ],
+  });
+  await openNewEntry('Count stock');
+  await typeText('Bags in Garage (Standard) now', '19');
+  await pressButton('Save and count Garage (Oak)');
+  await typeText('Bags in Garage (Oak) now', '7');
+
+  expect(screen.getByText('Spread over the last 3 days')).toBeOnTheScreen();
+});
+
 it('offers an archived bag type that is still in stock', async () => {
   const oldBag = buildBagType({name: 'Old', archived: true});
   await renderApp({

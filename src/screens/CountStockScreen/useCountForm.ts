@@ -99,8 +99,8 @@ export function useCountForm(
     name: ['locationId', 'bagTypeId', 'bags', 'firstBurnDay', 'note'],
   });
   const suggestedFirstBurnDay = useMemo(
-    () => suggestFirstBurnDay(entries, locationId, today, profile),
-    [entries, locationId, today, profile],
+    () => suggestFirstBurnDay(entries, {locationId, bagTypeId}, today, profile),
+    [entries, locationId, bagTypeId, today, profile],
   );
   const holding = {locationId, bagTypeId};
   const countText = getCountText({...holding, bags});
