@@ -9,11 +9,13 @@ import {RADII, SIZES, SPACING} from '@theme/metrics';
 import {useTheme} from '@theme/useTheme';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {PRICE_DECIMAL_COUNT} from '../mappers';
 import {usePriceCard} from './usePriceCard';
 
 const PRICE_BASES: PriceBasis[] = ['total', 'perBag'];
+/** At normal text size. With less room, the calculated price moves below the field. */
+const MIN_FIELD_WIDTH = 150;
 
 export function PriceCard({
   hasLastPrice,
@@ -23,6 +25,7 @@ export function PriceCard({
   const {t} = useTranslation('entries');
   const {colors} = useTheme();
   const formatter = useFormatter();
+  const {fontScale} = useWindowDimensions();
   const card = usePriceCard();
   const otherBasis = card.priceBasis === 'total' ? 'perBag' : 'total';
   return (
@@ -42,6 +45,7 @@ export function PriceCard({
             styles.field,
             formatter.currencySymbolPosition === 'after' && styles.reversed,
             {
+              flexBasis: MIN_FIELD_WIDTH * fontScale,
               backgroundColor: colors.background,
               borderColor: card.error ? colors.dangerText : colors.background,
             },
@@ -95,7 +99,7 @@ const styles = StyleSheet.create({
   },
   field: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

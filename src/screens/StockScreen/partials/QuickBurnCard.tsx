@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     gap: SPACING.tiny,
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.small,
     paddingLeft: 14,
     paddingRight: SPACING.small,
     borderRadius: RADII.button,
