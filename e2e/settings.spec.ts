@@ -6,21 +6,13 @@ import {
   CELLAR,
   GARAGE,
 } from '@dev/testing/recordBuilders';
+import {pressButtons} from './support/accountSteps';
 import {TODAY} from './support/dates';
+import {openTab} from './support/entrySteps';
 import {test} from './support/fixtures';
 import {goOffline, goOnline, restartApp} from './support/phone';
 
 const PALLET = buildPurchase(TODAY - 1, {bags: 66, totalPrice: 462});
-
-async function pressButtons(page, ...names) {
-  for (const name of names) {
-    await page.getByRole('button', {name, exact: true}).click();
-  }
-}
-
-async function openTab(page, name) {
-  await page.getByRole('tab', {name}).click();
-}
 
 async function selectOption(page, name) {
   await page.getByRole('radio', {name}).click();

@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers/promises';
 import type {BrowserContext, Page, Route} from '@playwright/test';
 import type {PhoneSeed} from '@dev/testing/seedPhone';
 
@@ -69,4 +70,40 @@ export async function goOnline(page: Page): Promise<void> {
     sessionStorage.removeItem('offline');
     dispatchEvent(new Event('online'));
   });
+}
+
+const POOR_CONNECTION = {
+  delayMs: 50,
+  cycleLength: 30,
+  lostResponseIndex: 1,
+  lostRequestIndex: 8,
+};
+
+/** Delays each request, and loses one request and one response in each cycle of requests. */
+export async function degradeConnection(page: Page): Promise<void> {
+  const {delayMs, cycleLength, lostResponseIndex, lostRequestIndex} =
+    POOR_CONNECTION;
+  let requestCount = 0;
+  await page.route('**/api/**', async route => {
+    const index = requestCount++ % cycleLength;
+    await setTimeout(delayMs);
+    if (index === lostResponseIndex) {
+      await route.fetch();
+    }
+    const isLost = index === lostResponseIndex || index === lostRequestIndex;
+    await (isLost ? abortRequest(route) : route.continue());
+  });
+}
+
+export function restoreConnection(page: Page): Promise<void> {
+  return page.unrouteAll({behavior: 'wait'});
+}
+
+/** Restarts the app on the evening of `isoDate`. */
+export async function restartOnDate(
+  page: Page,
+  isoDate: string,
+): Promise<void> {
+  await page.clock.setSystemTime(new Date(`${isoDate}T18:00`));
+  await restartApp(page);
 }
