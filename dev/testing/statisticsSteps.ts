@@ -1,10 +1,10 @@
 import {
-  fireEvent,
   getDefaultNormalizer,
   screen,
   within,
 } from '@testing-library/react-native';
 import type {StoredRecord} from '@domain/records';
+import {openTab} from './entryActions';
 import {buildPurchase} from './recordBuilders';
 import {renderApp} from './renderApp';
 
@@ -14,16 +14,12 @@ export const JULY_PURCHASE = buildPurchase('2026-07-10', {
   totalPrice: 792,
 });
 
-export function openTab(name: string): void {
-  fireEvent.press(screen.getByRole('tab', {name}));
-}
-
 export async function openStatistics(
   records: StoredRecord[],
   now?: string,
 ): Promise<void> {
   await renderApp({records, now});
-  openTab('Statistics');
+  await openTab('Statistics');
 }
 
 /** No-break spaces are returned as ordinary ones. */

@@ -1,7 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {FakeServer} from '@dev/fakeServer/FakeServer';
 import {launchSignedOut, submitSignIn} from '@dev/testing/accountFixture';
-import {pressButton, typeText} from '@dev/testing/entryActions';
+import {openTab, pressButton, typeText} from '@dev/testing/entryActions';
 import {CREDENTIALS} from '@dev/testing/syncFixture';
 
 async function openDeleteAccount() {
@@ -12,7 +12,7 @@ async function openDeleteAccount() {
   });
   await launchSignedOut(server);
   await submitSignIn(CREDENTIALS);
-  fireEvent.press(await screen.findByRole('tab', {name: 'Settings'}));
+  await openTab('Settings');
   await pressButton('Delete account');
   return server;
 }

@@ -1,5 +1,5 @@
 import {buildDemoHousehold} from '@dev/demo/household';
-import {pressButton, selectRadio} from '@dev/testing/entryActions';
+import {openTab, pressButton, selectRadio} from '@dev/testing/entryActions';
 import {
   buildAdjustment,
   buildConsumption,
@@ -13,11 +13,10 @@ import {
   JULY_PURCHASE,
   listButtonLabels,
   openStatistics,
-  openTab,
   PALLET,
 } from '@dev/testing/statisticsSteps';
 import {parseIsoDate} from '@domain/calendar';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 async function selectPeriod(name: string | RegExp) {
   await pressButton(/^Period:/);
@@ -163,12 +162,12 @@ describe('periods', () => {
     ]);
     await selectPeriod(/^Season 2025–26/);
 
-    openTab('Settings');
+    await openTab('Settings');
     await pressButton(/^Season,/);
     await pressButton(/^Starts in/);
     await selectRadio('September');
     await pressButton('Save');
-    fireEvent.press(await screen.findByRole('tab', {name: 'Statistics'}));
+    await openTab('Statistics');
 
     expect(listButtonLabels('consumption')[0]).toBe('September: 15 kg · 1 bag');
   });
@@ -192,9 +191,9 @@ describe('charts', () => {
   it('shows a bag that was logged on another tab', async () => {
     await openStatistics([PALLET, buildConsumption('2027-01-05')]);
 
-    openTab('Stock');
+    await openTab('Stock');
     await pressButton(/1 bag burned/);
-    openTab('Statistics');
+    await openTab('Statistics');
 
     expect(
       await screen.findByLabelText('January so far: 30 kg · 2 bags'),

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {launchSignedOut, submitSignIn} from '@dev/testing/accountFixture';
-import {pressButton} from '@dev/testing/entryActions';
+import {openTab, pressButton} from '@dev/testing/entryActions';
 import {
   buildDailyConsumptions,
   buildPurchase,
@@ -13,7 +13,7 @@ const PENDING_ENTRIES = buildDailyConsumptions('2027-01-10', 3, {
 });
 
 async function openDialog() {
-  fireEvent.press(screen.getByRole('tab', {name: 'Settings'}));
+  await openTab('Settings');
   await pressButton('Sign out');
 }
 
@@ -26,7 +26,7 @@ test('the dialog syncs a waiting change first', async () => {
   await phone.stop();
   await launchSignedOut(server);
   await submitSignIn(CREDENTIALS);
-  fireEvent.press(await screen.findByRole('tab', {name: 'Settings'}));
+  await openTab('Settings');
   await pressButton(/^Weight unit/);
   fireEvent.press(screen.getByRole('radio', {name: /Pounds/}));
 

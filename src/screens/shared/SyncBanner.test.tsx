@@ -1,8 +1,8 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {AppState, RefreshControl} from 'react-native';
 import {FakeConnectivity} from '@dev/fakes/FakeConnectivity';
 import {launchSignedOut, submitSignIn} from '@dev/testing/accountFixture';
-import {pressButton} from '@dev/testing/entryActions';
+import {openTab, pressButton} from '@dev/testing/entryActions';
 import {
   buildConsumption,
   buildPurchase,
@@ -58,7 +58,7 @@ test('the banner retries a refused entry', async () => {
 
 test("an entry's icon retries it, and gives the reason if it fails again", async () => {
   await logRefusedBag();
-  fireEvent.press(screen.getByRole('tab', {name: 'History'}));
+  await openTab('History');
 
   await pressButton(/Retry sync/);
 
@@ -100,7 +100,7 @@ test('entries whose location and bag type have not arrived crash no tab', async 
   });
 
   for (const name of ['Statistics', 'Settings', 'History']) {
-    fireEvent.press(screen.getByRole('tab', {name}));
+    await openTab(name);
   }
 
   expect(await screen.findAllByTestId('history-entry')).toHaveLength(3);
