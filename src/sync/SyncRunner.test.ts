@@ -89,6 +89,21 @@ test('sync succeeds while the phone wrongly reports no connection', async () => 
   expect(selectConnectionProblem(phone.store.getState())).toBeNull();
 });
 
+test('a response that arrives after the connection is lost does not hide that', async () => {
+  const {server, phone} = await setUpSync();
+  const network = new HeldNetwork(server.fetch);
+  phone.fetch = network.fetch;
+  const result = phone.sync();
+  await flushPromises();
+  phone.fetch = rejectAsOffline;
+  phone.connectivity.setOnline(false);
+
+  await network.deliverAllMessages();
+  await result;
+
+  expect(selectConnectionProblem(phone.store.getState())).toBe('offline');
+});
+
 test('concurrent calls write each entry once', async () => {
   const {server, phone} = await setUpSync();
   phone.save(buildConsumption('2027-01-10'));

@@ -59,6 +59,9 @@ export class SyncRunner implements SyncControl {
         this.backoffMilliseconds = FIRST_BACKOFF_MILLISECONDS;
         dispatch(requeueFailedRecords(isRetriedAutomatically));
         void this.syncNow();
+      } else if (this.currentRun) {
+        // A response that is already in flight must not count as proof of a connection.
+        void this.syncNow();
       }
       isLaunch = false;
     });

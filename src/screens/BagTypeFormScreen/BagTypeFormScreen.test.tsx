@@ -46,7 +46,7 @@ test.each([0.5, 15, 100])(
     });
     await openSettings(/^Bag types/, /^Standard/);
 
-    typeText('Name', 'Renamed');
+    await typeText('Name', 'Renamed');
 
     expect(await saveAndLoadBagTypes(services)).toMatchObject([
       {name: 'Renamed', weightKg},

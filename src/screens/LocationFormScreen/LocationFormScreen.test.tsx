@@ -54,7 +54,7 @@ test.each([
     await renderApp({records: [GARAGE, {...CELLAR, archived}]});
     await openSettings(/^Locations/, 'Add location');
 
-    typeText('Name', 'cellar');
+    await typeText('Name', 'cellar');
     await pressButton('Save');
 
     expect(await screen.findByText(expected)).toBeVisible();
