@@ -5,8 +5,8 @@ import {getStockQuantity, type Stock} from './stock';
 export type Move = Pick<TransferFields, 'fromLocationId' | 'toLocationId'>;
 
 /**
- * Starts at `fromLocationId`, else empties an archived location, else repeats the
- * last move, else starts where the most bags are. Null without two locations.
+ * Repeats the last move, else starts where the most bags are. `fromLocationId`
+ * overrides the source and may be archived. Null without two locations.
  */
 export function suggestMove(
   locations: readonly Location[],
@@ -22,7 +22,6 @@ export function suggestMove(
   );
   const source =
     locations.find(({id}) => id === fromLocationId) ??
-    locations.find(location => location.archived && countBags(location) > 0) ??
     fullestFirst.find(({id}) => id === lastMove?.fromLocationId) ??
     fullestFirst[0];
   const destinations = fullestFirst.filter(location => location !== source);

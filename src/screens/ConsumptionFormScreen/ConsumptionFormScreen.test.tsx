@@ -52,24 +52,28 @@ it.each([
   expect(screen.getByText(error)).toBeOnTheScreen();
 });
 
-describe('an archived location', () => {
-  const records = [GARAGE, {...CELLAR, archived: true}, PURCHASE];
+describe('an archived location that holds bags', () => {
+  const records = [
+    GARAGE,
+    {...CELLAR, archived: true},
+    PURCHASE,
+    buildPurchase('2026-09-02', {locationId: CELLAR.id}),
+  ];
 
-  it('is offered while it holds bags', async () => {
-    await openForm([
-      ...records,
-      buildPurchase('2026-09-02', {locationId: CELLAR.id}),
-    ]);
-
-    expect(
-      screen.getByRole('radio', {name: /Cellar \(archived\)/}),
-    ).toBeOnTheScreen();
-  });
-
-  it('is not offered once it is empty', async () => {
+  it('is hidden from the picker', async () => {
     await openForm(records);
 
     expect(screen.queryByRole('radio', {name: /Cellar/})).toBeNull();
+  });
+
+  it('is selected when the form is opened from its card', async () => {
+    await renderApp({records});
+    await pressButton(/^Cellar \(archived\)/);
+    await pressButton(/^Add consumption/);
+
+    expect(
+      screen.getByRole('radio', {name: /Cellar \(archived\)/}),
+    ).toBeChecked();
   });
 });
 

@@ -121,7 +121,7 @@ it('spreads a second bag type over the same days as the first', async () => {
   expect(screen.getByText('Spread over the last 3 days')).toBeOnTheScreen();
 });
 
-it('offers an archived bag type that is still in stock', async () => {
+it('offers an archived bag type in stock when opened from a location card', async () => {
   const oldBag = buildBagType({name: 'Old', archived: true});
   await renderApp({
     records: [
@@ -131,7 +131,8 @@ it('offers an archived bag type that is still in stock', async () => {
       buildPurchase('2026-11-01', {bagTypeId: oldBag.id, bags: 4}),
     ],
   });
-  await openNewEntry('Count stock');
+  await pressButton(/^Garage, /);
+  await pressButton(/^Count stock/);
   await pressButton(/^Bag type/);
   await selectRadio(/^Old \(archived\)/);
 

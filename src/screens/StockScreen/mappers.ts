@@ -17,6 +17,7 @@ interface Advice {
 }
 
 const BUY_STYLE = {icon: 'truck-outline', tone: 'purchase'} as const;
+const PACE_STYLE = {icon: 'speedometer-medium', tone: 'neutral'} as const;
 const ENOUGH_STYLE = {icon: 'check-circle-outline', tone: 'success'} as const;
 
 function mapOffSeasonAdvice(
@@ -71,8 +72,9 @@ export function mapAdvice(
     case 'offSeason':
       return mapOffSeasonAdvice(overview, t, formatter);
     case 'estimated':
+      // Green would contradict a forecast that expects a shortage.
       return {
-        ...ENOUGH_STYLE,
+        ...(overview.outlook?.order.bags ? PACE_STYLE : ENOUGH_STYLE),
         title: t('advice.enough'),
         detail: t('advice.atPace'),
       };

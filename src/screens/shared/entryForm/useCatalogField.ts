@@ -1,5 +1,7 @@
 import {isInUse} from '@domain/catalog';
 import type {CatalogItem} from '@domain/records';
+import type {HouseholdParamList} from '@navigation/routes';
+import {useRoute, type RouteProp} from '@react-navigation/native';
 import {useAppSelector} from '@store/hooks';
 import {selectStock} from '@store/stockSelectors';
 import {useState} from 'react';
@@ -18,7 +20,8 @@ interface CatalogField<Item> {
 
 /**
  * Connects the choice of a location or bag type to the surrounding form. An archived item is
- * offered if the form has or started with it, or if it holds stock and `addsStock` is false.
+ * hidden unless the form has or started with it. So that its last bags can be taken out, a form
+ * opened from a location's card also offers it while it holds stock, unless `addsStock` is true.
  */
 export function useCatalogField<Item extends CatalogItem>(
   name: CatalogFieldName,
@@ -31,9 +34,13 @@ export function useCatalogField<Item extends CatalogItem>(
   });
   const [initialId] = useState(field.value);
   const stock = useAppSelector(selectStock);
+  const {params} = useRoute<RouteProp<HouseholdParamList, 'CountStock'>>();
+  const offersArchivedStock = params?.locationId !== undefined && !addsStock;
 
   function isOffered(item: Item): boolean {
-    const isAvailable = addsStock ? !item.archived : isInUse(item, stock);
+    const isAvailable = offersArchivedStock
+      ? isInUse(item, stock)
+      : !item.archived;
     return isAvailable || item.id === initialId || item.id === field.value;
   }
 
