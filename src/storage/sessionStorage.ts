@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import type {KeyValueStorage} from '@services/services';
 import {parseJson} from './storedValues';
 
@@ -21,21 +20,28 @@ export interface CodeRequest extends CodeTarget {
   sentTime: number;
 }
 
-const sessionSchema = z.object({userId: z.string().min(1)});
-const codeRequestSchema = z.object({
-  email: z.string(),
-  registrationId: z.string().nullable(),
-  sentTime: z.number(),
-});
+// Not zod schemas, because launch would then have to load zod.
+function isSession(
+  value: Partial<StoredSession> | null,
+): value is StoredSession {
+  return typeof value?.userId === 'string' && value.userId !== '';
+}
 
-/** Resolves to null if the value is missing or does not match `schema`. */
+function isCodeRequest(
+  value: Partial<CodeRequest> | null,
+): value is CodeRequest {
+  return typeof value?.email === 'string' && typeof value.sentTime === 'number';
+}
+
+/** Resolves to null if the value is missing or fails `isValid`. */
 async function loadValue<Value>(
   storage: KeyValueStorage,
   key: string,
-  schema: z.ZodType<Value>,
+  isValid: (value: Partial<Value> | null) => value is Value,
 ): Promise<Value | null> {
   const text = (await storage.getMany([key]))[key];
-  return schema.safeParse(parseJson(text ?? '')).data ?? null;
+  const value = parseJson(text ?? '') as Partial<Value> | null;
+  return isValid(value) ? value : null;
 }
 
 function saveValue(
@@ -51,7 +57,7 @@ function saveValue(
 export function loadSession(
   storage: KeyValueStorage,
 ): Promise<StoredSession | null> {
-  return loadValue(storage, SESSION_KEY, sessionSchema);
+  return loadValue(storage, SESSION_KEY, isSession);
 }
 
 /** Null removes the session. */
@@ -65,7 +71,7 @@ export function saveSession(
 export function loadCodeRequest(
   storage: KeyValueStorage,
 ): Promise<CodeRequest | null> {
-  return loadValue(storage, CODE_REQUEST_KEY, codeRequestSchema);
+  return loadValue(storage, CODE_REQUEST_KEY, isCodeRequest);
 }
 
 /** Null removes the request. */
