@@ -5,7 +5,10 @@ const PRICE_OPTIONS = {includesZero: false, minStep: 0.01};
 
 describe('createAxisScale', () => {
   it.each([
-    [[135, 525], [0, 200, 400, 600]],
+    [
+      [135, 525],
+      [0, 200, 400, 600],
+    ],
     [[60], [0, 20, 40, 60]],
     [[12_900], [0, 5000, 10_000, 15_000]],
     [[1], [0, 1]],
@@ -25,7 +28,9 @@ describe('createAxisScale', () => {
   });
 
   it('puts a constant value inside the axis', () => {
-    expect(createAxisScale([0.5], PRICE_OPTIONS).ticks).toEqual([0.45, 0.5, 0.55]);
+    expect(createAxisScale([0.5], PRICE_OPTIONS).ticks).toEqual([
+      0.45, 0.5, 0.55,
+    ]);
   });
 
   it('contains every value in at most five steps', () => {
