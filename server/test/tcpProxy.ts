@@ -10,6 +10,15 @@ interface TcpProxy {
   setAvailable(isAvailable: boolean): void;
 }
 
+/** A PostgreSQL URL names the directory of a Unix socket in its `host` parameter. */
+function connectTo(target: URL): Socket {
+  const host = target.searchParams.get('host') ?? target.hostname;
+  const port = Number(target.port || 5432);
+  return host.startsWith('/')
+    ? connect(`${host}/.s.PGSQL.${port}`)
+    : connect(port, host);
+}
+
 /** Simulates outages of PostgreSQL or SMTP for the current test. */
 export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   const target = new URL(targetUrl);
@@ -21,14 +30,14 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
       return;
     }
     sockets.add(socket);
-    const upstream = connect(Number(target.port || 5432), target.hostname);
-    pipeline(socket, upstream, socket, () => sockets.delete(socket));
+    pipeline(socket, connectTo(target), socket, () => sockets.delete(socket));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void server.close());
 
   const url = new URL(targetUrl);
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
+  url.searchParams.delete('host');
   return {
     url: url.href,
     setAvailable(value): void {
