@@ -176,7 +176,7 @@ test('a household keeps two winters on two phones with a poor connection', async
     await first.getByText('“Garage” archived').waitFor();
     await pressButtons(first, 'Back', 'Back');
     await openTab(first, 'Stock');
-    await openNewEntry(first, 'Move bags');
+    await pressButtons(first, /^Garage \(archived\)/, /^Move bags/);
     await typeText(first, 'Bags to move', '10');
     await pressButton(first, 'Save move');
     await expect(
